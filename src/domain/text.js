@@ -1,0 +1,80 @@
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+const NUL_OR_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
+
+/** Characters that Unicode decomposition keeps, although people type their plain forms for them. */
+const PLAIN_FORMS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '⁄': '/',
+  '&': ' and ',
+};
+const PLAIN_FORM_PATTERN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+const SORT_KEY_DIGIT_COUNT = 12;
+
+/**
+ * Returns the key by which text is compared, grouped and searched. It ignores Unicode form, letter case, accents and
+ * extra spaces, and treats "&" as "and".
+ * @param {string | null | undefined} text
+ */
+export function normalizeText(text) {
+  return (text ?? '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(PLAIN_FORM_PATTERN, (character) => PLAIN_FORMS[character])
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns a key whose bytewise order is the natural order of text: "rig 2" before "Rig 10". */
+export function createSortKey(text) {
+  return normalizeText(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+}
+
+/** Returns the length of text in Unicode code points, the unit of every text limit. */
+export function countCodePoints(text) {
+  return text.replace(SURROGATE_PAIR, '_').length;
+}
+
+/** Removes NUL and unpaired surrogates, which neither SQLite nor the server can store. */
+export function removeUnstorableCharacters(text) {
+  return text.replace(NUL_OR_SURROGATE, (match) => (match.length === 2 ? match : ''));
+}
+
+/** Returns typed text as it is stored: trimmed, and null when blank. */
+export function cleanText(text) {
+  return removeUnstorableCharacters(text ?? '').trim() || null;
+}
+
+/** Returns the first spelling of each distinct normalized text, without blanks. */
+export function removeDuplicateTexts(texts) {
+  const textsByKey = new Map();
+  for (const text of texts) {
+    const key = normalizeText(text);
+    if (key && !textsByKey.has(key)) textsByKey.set(key, text);
+  }
+  return [...textsByKey.values()];
+}
+
+/** Formats an integer with thousands separators: "2,000". */
+export function formatInteger(value) {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Formats a count with its noun: "1 catch", "3 catches". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
