@@ -1,0 +1,117 @@
+import { Pressable, Switch, View } from 'react-native';
+
+import { createThemedStyles, useTheme } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/**
+ * A row of a settings list, a menu or a picker. Other props go to its `View` or `Pressable`.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {string} [props.value] Secondary text at the end.
+ * @param {string} [props.icon]
+ * @param {import('react').ReactNode} [props.leading] Replaces `icon`, for example with a thumbnail.
+ * @param {import('react').ReactNode} [props.trailing]
+ * @param {() => void} [props.onPress]
+ * @param {boolean} [props.hasChevron]
+ * @param {boolean} [props.isDestructive]
+ * @param {boolean} [props.isLocked] Shows a lock. The row stays pressable.
+ * @param {boolean} [props.isSelected] Shows a check mark.
+ * @param {boolean} [props.isDisabled]
+ * @param {boolean} [props.switchValue]
+ * @param {(value: boolean) => void} [props.onSwitchChange] Shows a switch. Do not combine it with `onPress`.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  hasChevron,
+  isDestructive,
+  isLocked,
+  isSelected,
+  isDisabled,
+  switchValue,
+  onSwitchChange,
+  style,
+  ...containerProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />)}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} style={styles.shrinkingText}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText color="textSecondary" style={styles.shrinkingText}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {isLocked && <Icon name="lock-closed" size={16} />}
+      {isSelected && <Icon name="checkmark" size={22} color="primary" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={[styles.row, style]} {...containerProps}>
+        {content}
+        {onSwitchChange && (
+          <Switch
+            aria-label={title}
+            value={switchValue}
+            onValueChange={onSwitchChange}
+            disabled={isDisabled}
+            trackColor={{ true: colors.primary, false: colors.muted }}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, value, subtitle, isLocked && 'Premium', isSelected && 'selected'].filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed, isDisabled && styles.disabled, style]}
+      {...containerProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, opacity, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.largeTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  shrinkingText: { flexShrink: 1 },
+  pressed: { backgroundColor: colors.pressed },
+  disabled: { opacity: opacity.disabled },
+}));

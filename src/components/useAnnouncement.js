@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Announces `message` to the screen reader whenever it changes to a non-empty string.
+ * @param {string | null | undefined} message
+ */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

@@ -1,0 +1,21 @@
+/** The colors of the rig diagram and the illustrations, the same in both themes and in the PDF. */
+export const DIAGRAM_COLORS = {
+  gradientStart: '#0A5F8F',
+  gradientEnd: '#0B2A43',
+  text: '#FFFFFF',
+  textSecondary: '#D3E8F5',
+  label: '#A5F0F7',
+  accent: '#44DBE9',
+  steel: '#E6F7FF',
+  lead: '#9FB3C4',
+  brass: '#E2B765',
+  cork: '#D9A866',
+  orange: '#FF6B35',
+  chartreuse: '#C6F135',
+  worm: '#D98C7A',
+  baitfish: '#D5E3EE',
+  white: '#FFFFFF',
+  ink: '#0B2A43',
+  water: '#0C4A6E',
+  sky: '#BFF1F6',
+};
