@@ -111,6 +111,7 @@ function createTheme(isDark, colors) {
     colors: {
       ...colors,
       ...photoColors,
+      swatchBorder: '#9DB1C2',
       changed: colors.warning,
       changedContainer: colors.warningContainer,
       added: colors.success,
