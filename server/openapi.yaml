@@ -329,7 +329,7 @@ components:
         winner: { $ref: '#/components/schemas/SyncRecord' }
         error: { $ref: '#/components/schemas/ErrorBody' }
         hasFile:
-          description: Present for a photo that was not rejected. False means that its file must be uploaded.
+          description: Present for a stored photo that has content. False means that its file must be uploaded.
           type: boolean
     PullResponse:
       type: object
