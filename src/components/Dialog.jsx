@@ -1,12 +1,9 @@
 import { ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Overlay } from './overlay/Overlay';
-
-const DIALOG_ANIMATION = FadeIn.duration(160);
 
 /**
  * A centered modal dialog, for content that `showDialog` cannot express, such as a text field.
@@ -26,7 +23,7 @@ export function Dialog({ isVisible, title, message, onClose, actions, children }
   return (
     <Overlay title={title} onClose={onClose}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <Animated.View role="dialog" aria-modal aria-label={title} entering={DIALOG_ANIMATION} style={styles.dialog}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.section}>
               <AppText role="heading" aria-level={2} variant="title">
@@ -37,7 +34,7 @@ export function Dialog({ isVisible, title, message, onClose, actions, children }
             {children}
             {actions && <View style={styles.section}>{actions}</View>}
           </ScrollView>
-        </Animated.View>
+        </View>
       </View>
     </Overlay>
   );

@@ -70,19 +70,34 @@ export function ListRow({
     </>
   );
 
+  if (onSwitchChange) {
+    // The text extends the switch's touch target. Only the switch is a control for screen readers.
+    return (
+      <View style={[styles.switchRow, style]} {...containerProps}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          disabled={isDisabled}
+          onPress={() => onSwitchChange(!switchValue)}
+          style={({ pressed }) => [styles.row, styles.switchText, pressed && styles.pressedSwitchText]}
+        >
+          {content}
+        </Pressable>
+        <Switch
+          aria-label={title}
+          value={switchValue}
+          onValueChange={onSwitchChange}
+          disabled={isDisabled}
+          thumbColor={colors.switchThumb}
+          trackColor={{ true: colors.primary, false: colors.muted }}
+        />
+      </View>
+    );
+  }
   if (!onPress) {
     return (
       <View style={[styles.row, style]} {...containerProps}>
         {content}
-        {onSwitchChange && (
-          <Switch
-            aria-label={title}
-            value={switchValue}
-            onValueChange={onSwitchChange}
-            disabled={isDisabled}
-            trackColor={{ true: colors.primary, false: colors.muted }}
-          />
-        )}
       </View>
     );
   }
@@ -109,6 +124,9 @@ const useStyles = createThemedStyles(({ colors, opacity, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  switchText: { flex: 1 },
+  pressedSwitchText: { opacity: opacity.pressed },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   shrinkingText: { flexShrink: 1 },

@@ -34,9 +34,11 @@ const useStyles = createThemedStyles(({ colors, opacity, radii, sizes, spacing }
   box: {
     minHeight: sizes.touchTarget + 2,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.sm,

@@ -112,6 +112,7 @@ function createTheme(isDark, colors) {
       ...colors,
       ...photoColors,
       swatchBorder: '#9DB1C2',
+      switchThumb: '#FFFFFF',
       changed: colors.warning,
       changedContainer: colors.warningContainer,
       added: colors.success,

@@ -38,10 +38,10 @@ export function Overlay({ title, onClose, children }) {
 
   return (
     <Portal>
-      <Animated.View aria-hidden entering={SCRIM_ANIMATION} style={StyleSheet.absoluteFill}>
-        <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={() => onClose()} style={styles.content}>
+        <Animated.View aria-hidden entering={SCRIM_ANIMATION} style={StyleSheet.absoluteFill}>
+          <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+        </Animated.View>
         {children}
       </KeyboardAvoidingView>
     </Portal>
@@ -50,5 +50,5 @@ export function Overlay({ title, onClose, children }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
 }));

@@ -34,8 +34,8 @@ export function Toast({ message, actionLabel, onAction, onClose }) {
   }
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
-      <Animated.View entering={TOAST_ANIMATION} style={[styles.toast, !actionLabel && styles.passiveToast]}>
+    <KeyboardStickyView style={[styles.container, !actionLabel && styles.passiveContainer, { bottom }]}>
+      <Animated.View entering={TOAST_ANIMATION} style={styles.toast}>
         <AppText role="status" variant="label" color="onInverseSurface" style={styles.message}>
           {message}
         </AppText>
@@ -56,7 +56,7 @@ export function Toast({ message, actionLabel, onAction, onClose }) {
 }
 
 const useStyles = createThemedStyles(({ colors, opacity, radii, shadows, sizes, spacing }) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, opacity, radii, shadows, sizes, 
     backgroundColor: colors.inverseSurface,
     ...shadows.floating,
   },
-  passiveToast: { pointerEvents: 'none' },
+  passiveContainer: { pointerEvents: 'none' },
   message: { flex: 1, padding: spacing.lg },
   action: { maxWidth: '50%', minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
   pressed: { opacity: opacity.pressed },

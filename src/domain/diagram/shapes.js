@@ -6,15 +6,16 @@ import { DIAGRAM_COLORS } from './palette';
  * @typedef {{ element: 'g' | 'path' | 'circle' | 'ellipse' | 'rect', attributes: object, children?: Shape[] }} Shape
  */
 
-const MIN_CONTRAST_RATIO = 2.4;
+/** Against the gradient's dark end. A color that reaches it is also lighter than the gradient's start. */
+const MIN_CONTRAST_RATIO = 5;
 
 function isVisibleOnGradient(color) {
-  return calculateContrastRatio(color, DIAGRAM_COLORS.gradientStart) >= MIN_CONTRAST_RATIO;
+  return calculateContrastRatio(color, DIAGRAM_COLORS.gradientEnd) >= MIN_CONTRAST_RATIO;
 }
 
 /** Returns `color`, lightened if a thin stroke of it would not show on the diagram's gradient. */
 export function getStrokeColor(color) {
-  return lightenToContrast(color, DIAGRAM_COLORS.gradientStart, MIN_CONTRAST_RATIO);
+  return lightenToContrast(color, DIAGRAM_COLORS.gradientEnd, MIN_CONTRAST_RATIO);
 }
 
 /** Returns the attributes of a filled shape, with an outline if `color` would not show on the gradient. */
