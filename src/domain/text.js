@@ -50,8 +50,13 @@ export function countCodePoints(text) {
 }
 
 /** Removes NUL and unpaired surrogates, which neither SQLite nor the server can store. */
-export function removeUnstorableCharacters(text) {
+function removeUnstorableCharacters(text) {
   return text.replace(NUL_OR_SURROGATE, (match) => (match.length === 2 ? match : ''));
+}
+
+/** Returns whether text is free of NUL and unpaired surrogates. */
+export function isStorableText(text) {
+  return removeUnstorableCharacters(text).length === text.length;
 }
 
 /** Returns typed text as it is stored: trimmed, and null when blank. */

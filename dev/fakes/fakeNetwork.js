@@ -1,0 +1,17 @@
+/** Creates a network adapter whose state `setOnline` scripts. */
+export function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    isOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}

@@ -1,0 +1,43 @@
+// A session always shows the local time at which it was fished. A "local time" here is that wall-clock reading in
+// milliseconds, counted as if it were UTC, so that it is the same number in every time zone.
+import { format } from 'date-fns/format';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+/** Returns the local time of a session. */
+export function getLocalTime({ startedAt, utcOffsetMinutes }) {
+  return startedAt + utcOffsetMinutes * millisecondsInMinute;
+}
+
+/** Returns the current moment of clock as `{ startedAt, utcOffsetMinutes }`. */
+export function getCurrentStart(clock) {
+  const startedAt = clock.now();
+  return { startedAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(startedAt) };
+}
+
+/** Formats the date of a local time with a date-fns pattern that has no time of day. */
+export function formatLocalDate(localTime, pattern) {
+  const date = new Date(localTime);
+  return format(new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12), pattern);
+}
+
+/** Formats the time of day of a local time: "6:40 AM" or "06:40". */
+export function formatLocalClockTime(localTime, uses24HourClock) {
+  const date = new Date(localTime);
+  // No time zone skips an hour on this date.
+  return format(new Date(2001, 0, 15, date.getUTCHours(), date.getUTCMinutes()), uses24HourClock ? 'HH:mm' : 'h:mm a');
+}
+
+/** Formats the day of a local time as "Today", "Yesterday" or "Sat, Jan 2, 2027". */
+export function formatLocalDay(localTime, currentLocalTime) {
+  const dayCount = Math.floor(currentLocalTime / millisecondsInDay) - Math.floor(localTime / millisecondsInDay);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return formatLocalDate(localTime, 'EEE, MMM d, yyyy');
+}
+
+/** Returns the issues of a session's start: it may be at most one day after now. */
+export function findStartIssues(startedAt, now) {
+  return startedAt > now + millisecondsInDay
+    ? [{ path: 'startedAt', message: 'The date cannot be more than 1 day in the future.' }]
+    : [];
+}

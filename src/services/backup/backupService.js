@@ -1,0 +1,4 @@
+/** Writes and restores backup files. */
+export function createBackupService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Exports the notebook as CSV and PDF. */
+export function createExportService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Summarizes the angler's sessions. */
+export function createPatternService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Lists the records that can be restored. */
+export function createRecentlyDeletedService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Lists, searches and filters rigs. */
+export function createRigListService() {
+  return {};
+}

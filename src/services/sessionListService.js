@@ -1,0 +1,4 @@
+/** Lists and counts sessions. */
+export function createSessionListService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Suggests the angler's earlier entries. */
+export function createSuggestionService() {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Syncs the notebook with the server. */
+export function createSyncService() {
+  return { start: () => () => {}, signOut: async () => {} };
+}

@@ -1,0 +1,4 @@
+/** The date and time picker of the screen tests. */
+export function TestDateTimePicker() {
+  return null;
+}
