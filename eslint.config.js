@@ -5,8 +5,7 @@ const globals = require('globals');
 /** Imports run from the first layer to the last, never back. */
 const LAYERS = [
   ['screens', 'navigation'],
-  ['components'],
-  ['hooks'],
+  ['components', 'hooks'],
   ['context'],
   ['stores'],
   ['services'],
@@ -19,7 +18,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   from: LAYERS.slice(0, index + 1)
     .flat()
     .map((directory) => `./src/${directory}`),
-  message: 'Imports run one way: screens, components, hooks, context, stores, services, database and api, domain.',
+  message: 'Imports run one way: screens, components and hooks, context, stores, services, database and api, domain.',
 }));
 
 const otherZones = [

@@ -1,0 +1,4 @@
+/** The system date and time picker. */
+export function DateTimePicker() {
+  return null;
+}

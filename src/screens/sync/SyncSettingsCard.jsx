@@ -1,0 +1,4 @@
+/** The sync section of Settings. */
+export function SyncSettingsCard() {
+  return null;
+}
