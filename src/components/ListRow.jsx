@@ -84,7 +84,9 @@ export function ListRow({
           {content}
         </Pressable>
         <Switch
-          aria-label={title}
+          accessible
+          // Switch does not map aria-label to the native prop.
+          accessibilityLabel={title}
           value={switchValue}
           onValueChange={onSwitchChange}
           disabled={isDisabled}

@@ -12,7 +12,9 @@ export function LoadingState({ message }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator accessible aria-label={message ?? 'Loading'} size="large" color={colors.primary} />
+      <View accessible role="progressbar" aria-label={message ?? 'Loading'}>
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      </View>
       {message ? (
         <AppText color="textSecondary" align="center">
           {message}
