@@ -41,3 +41,13 @@ export function findStartIssues(startedAt, now) {
     ? [{ path: 'startedAt', message: 'The date cannot be more than 1 day in the future.' }]
     : [];
 }
+
+/** Returns `{ startTime, endTime }` of monthCount months, oldest first, of which the last contains localTime. */
+export function listRecentMonths(localTime, monthCount) {
+  const date = new Date(localTime);
+  const getMonthStart = (monthOffset) => Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset);
+  return Array.from({ length: monthCount }, (_, index) => ({
+    startTime: getMonthStart(index + 1 - monthCount),
+    endTime: getMonthStart(index + 2 - monthCount),
+  }));
+}
