@@ -12,18 +12,25 @@ const UNIT_PATTERNS = {
 };
 const MINOR_UNITS = { ft: 'in', m: 'cm' };
 
-const NUMBER = String.raw`(?:\d+[ -])?\d+ ?/ ?\d+|[\d.,]*\d[.,]?`;
+const NUMBER = String.raw`(?:\d+[ -])?\d+ ?/ ?\d+|\d+[.,]?\d*|[.,]\d+`;
 const UNIT = String.raw`[a-z'"′]+\.?`;
 /** A number with an optional unit, then an optional second pair, as in "5 ft 6 in". */
-const DEPTH_PATTERN = new RegExp(`^(${NUMBER}) ?(?:(${UNIT})(?: ?(${NUMBER}) ?(${UNIT})?)?)?$`);
+const DEPTH_PATTERN = new RegExp(`^(${NUMBER}) ?(?:(${UNIT})(?: ?-? ?(${NUMBER}) ?(${UNIT})?)?)?$`);
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+) ?\/ ?(\d+)$/;
 const RANGE_PATTERN = /\d[^\d]*?(?:[-–—~]|\.\.|to|or)[^\d]*\d/;
-const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
+const FILLER_PATTERN = /^(?:[+~≈]|about|around|approx\.?|ca\.?) ?| deep$/g;
+const ARABIC_DIGIT_PATTERN = /[٠-٩۰-۹]/g;
 const MAX_TEXT_LENGTH = 40;
 
 const UNREADABLE_MESSAGE = 'Enter the depth as one number, such as 3.5, 12 ft or 2 1/2.';
 
 const roundTo = (value, decimalCount) => Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
+
+function normalizeDepthText(text) {
+  return normalizeText(text)
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16)
+    .replace('٫', '.');
+}
 
 function parseNumber(text) {
   const fraction = FRACTION_PATTERN.exec(text);
@@ -38,35 +45,29 @@ function parseNumber(text) {
       error: `“${text}” is ambiguous: it could be a decimal or thousands. Use at most two decimals, and no thousands separator.`,
     };
   }
-  const value = Number(text.replace(',', '.'));
-  return Number.isNaN(value) ? { error: UNREADABLE_MESSAGE } : { value };
+  return { value: Number(text.replace(',', '.')) };
 }
 
 const findUnit = (text) => Object.keys(UNIT_PATTERNS).find((unit) => UNIT_PATTERNS[unit].test(text));
 
-function parseMetres(text, fieldUnit) {
-  const match = DEPTH_PATTERN.exec(text);
-  if (!match) return { error: RANGE_PATTERN.test(text) ? 'Enter one depth, not a range.' : UNREADABLE_MESSAGE };
-
-  const [, numberText, unitText, minorNumberText, minorUnitText] = match;
+/** Returns `{ metres }` or `{ error }`, or null if text is not one measurement. */
+function parseMeasurement(text, fieldUnit) {
+  const [, numberText, unitText, minorNumberText, minorUnitText] = DEPTH_PATTERN.exec(text) ?? [];
+  if (!numberText) return null;
   const unit = unitText ? findUnit(unitText) : fieldUnit;
-  if (!unit) {
-    return {
-      error: RANGE_PATTERN.test(text)
-        ? 'Enter one depth, not a range.'
-        : `“${unitText}” is not a depth unit. Use ft or m.`,
-    };
-  }
+  if (!unit) return minorNumberText ? null : { error: `“${unitText}” is not a depth unit. Use ft or m.` };
   const major = parseNumber(numberText);
   if (major.error) return major;
   if (!minorNumberText) return { metres: major.value * METRES_PER_UNIT[unit] };
 
-  // Without its unit, the second number is clear only after feet: 5'6 is 5 ft 6 in, but 1m5 has two readings.
-  const minorUnit = minorUnitText ? findUnit(minorUnitText) : unit === 'ft' && 'in';
-  if (!minorUnit || minorUnit !== MINOR_UNITS[unit]) return { error: UNREADABLE_MESSAGE };
+  // Without its unit, the second number is clear only in 5'6. Both 1m5 and 5'-6 have two readings.
+  const hasImpliedInches = unit === 'ft' && !minorUnitText && !text.includes('-');
+  const minorUnit = hasImpliedInches ? 'in' : findUnit(minorUnitText ?? '');
+  if (!minorUnit || minorUnit !== MINOR_UNITS[unit]) return null;
   const minor = parseNumber(minorNumberText);
-  if (minor.error) return minor;
-  return { metres: major.value * METRES_PER_UNIT[unit] + minor.value * METRES_PER_UNIT[minorUnit] };
+  return minor.error
+    ? minor
+    : { metres: major.value * METRES_PER_UNIT[unit] + minor.value * METRES_PER_UNIT[minorUnit] };
 }
 
 /**
@@ -76,15 +77,15 @@ function parseMetres(text, fieldUnit) {
  * @returns {{ depthM: number | null } | { error: string }} depthM is null for blank text
  */
 export function parseDepth(text, unit) {
-  // Normalization expands "2½" to "21/2" unless a space precedes the fraction.
-  const key = normalizeText((text ?? '').replace(VULGAR_FRACTION_PATTERN, ' $&'));
+  const key = normalizeDepthText(text);
   if (key === '') return { depthM: null };
   if (key.length > MAX_TEXT_LENGTH) return { error: UNREADABLE_MESSAGE };
   if (/^[-−–—]/.test(key)) return { error: 'Depth cannot be negative.' };
 
-  const { metres, error } = parseMetres(key, unit);
-  if (error) return { error };
-  const depthM = convertToMetres(metres, 'm');
+  const measurement = parseMeasurement(key.replace(FILLER_PATTERN, ''), unit);
+  if (!measurement) return { error: RANGE_PATTERN.test(key) ? 'Enter one depth, not a range.' : UNREADABLE_MESSAGE };
+  if (measurement.error) return measurement;
+  const depthM = convertToMetres(measurement.metres, 'm');
   if (depthM > MAX_DEPTH_METRES) {
     const maxFeet = formatInteger(Math.floor(MAX_DEPTH_METRES / METRES_PER_UNIT.ft));
     return { error: `Depth can be at most ${MAX_DEPTH_METRES} m (${maxFeet} ft).` };

@@ -1,3 +1,5 @@
+import { formatInteger } from './text';
+
 /**
  * @typedef {object} Totals sums over live sessions
  * @property {number} sessionCount
@@ -34,4 +36,27 @@ export function formatFigures(totals) {
     hookRate: formatHookRate(totals),
     meanConfidence: formatRatio(totals.confidenceSum, totals.sessionCount),
   };
+}
+
+const divideOrZero = (numerator, denominator) => (denominator > 0 ? numerator / denominator : 0);
+
+/**
+ * Returns the results that Compare shows, each with its display text and the value that sizes its bar.
+ * @param {Totals} totals
+ * @returns {{ label: string, text: string, value: number }[]}
+ */
+export function listResults(totals) {
+  const { sessionCount, catchCount, biteCount, missCount, confidenceSum, timedCatchCount, timedMinutes } = totals;
+  const figures = formatFigures(totals);
+  const createCountResult = (label, value) => ({ label, text: formatInteger(value), value });
+  return [
+    createCountResult('Sessions', sessionCount),
+    createCountResult('Catches', catchCount),
+    createCountResult('Bites', biteCount),
+    createCountResult('Misses', missCount),
+    { label: 'Per session', text: figures.catchesPerSession, value: divideOrZero(catchCount, sessionCount) },
+    { label: 'Per hour', text: figures.catchesPerHour, value: divideOrZero(timedCatchCount, timedMinutes) },
+    { label: 'Hook rate', text: figures.hookRate, value: divideOrZero(catchCount, biteCount) },
+    { label: 'Confidence', text: figures.meanConfidence, value: divideOrZero(confidenceSum, sessionCount) },
+  ];
 }

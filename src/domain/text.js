@@ -1,5 +1,6 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const FRACTION_AFTER_DIGIT = /(\d)([¼-¾⅐-⅞])/g;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
@@ -30,6 +31,7 @@ const SORT_KEY_DIGIT_COUNT = 12;
  */
 export function normalizeText(text) {
   return (text ?? '')
+    .replace(FRACTION_AFTER_DIGIT, '$1 $2') // Decomposition alone turns "2½" into "21/2".
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
