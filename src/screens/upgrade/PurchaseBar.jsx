@@ -1,0 +1,44 @@
+import { AppText } from '../../components/AppText';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { formatPeriod } from '../../domain/entitlement';
+
+/**
+ * The price, the outcome of the last store action, and the purchase button.
+ * @param {{ upgrade: ReturnType<import('./useUpgrade').useUpgrade> }} props
+ */
+export function PurchaseBar({ upgrade }) {
+  const { product, isLoadingProduct, notice, runningActionName, runAction, reloadProduct } = upgrade;
+  const header = (
+    <>
+      {notice && <Notice {...notice} />}
+      {product && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          <AppText variant="heading">{`${product.price} per ${formatPeriod(product.period)}`}</AppText>
+          {' · Cancel anytime'}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <BottomBar header={header}>
+      {product ? (
+        <Button
+          title="Subscribe"
+          isLoading={runningActionName === 'purchase'}
+          isDisabled={runningActionName === 'restore'}
+          onPress={() => runAction('purchase')}
+        />
+      ) : (
+        <Button
+          title={isLoadingProduct ? 'Getting the price' : 'Try again'}
+          variant="secondary"
+          isLoading={isLoadingProduct}
+          onPress={reloadProduct}
+        />
+      )}
+    </BottomBar>
+  );
+}
