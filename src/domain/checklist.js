@@ -1,4 +1,4 @@
-import { createOrderRow, matchComponents } from './compare';
+import { createOrderRow, isDifferent, matchComponents } from './compare';
 import { describeComponent } from './diagram/rows';
 import { COMPONENT_FIELD_LABELS } from './labels';
 import { formatRigName, formatSpeciesAndStyle } from './rigs';
@@ -6,7 +6,7 @@ import { formatRigName, formatSpeciesAndStyle } from './rigs';
 function describeDifference({ left, rows }) {
   if (!left) return 'New in this variant';
   return rows
-    .filter(({ status }) => status !== 'same')
+    .filter(isDifferent)
     .map(({ field, leftValue }) => `${COMPONENT_FIELD_LABELS[field]} was ${leftValue ?? 'not set'}`)
     .join(' · ');
 }

@@ -37,7 +37,9 @@ function createRow(key, label, leftValue, rightValue) {
 }
 
 const hasValue = (row) => row.leftValue !== null || row.rightValue !== null;
-const isDifferent = (row) => row.status !== 'same';
+
+/** Returns whether a row is changed, added or removed. */
+export const isDifferent = (row) => row.status !== 'same';
 
 /** Returns a Map, in line order, whose keys are the type and the number within that type: "hook:2". */
 function mapComponentsByKey(components) {

@@ -1,5 +1,6 @@
 import { createBackupService } from './backup/backupService';
 import { createBillingService } from './billingService';
+import { createChecklistService } from './checklistService';
 import { createDeletionService } from './deletionService';
 import { createDraftService } from './draftService';
 import { createExportService } from './export/exportService';
@@ -21,6 +22,7 @@ const SERVICE_FACTORIES = {
   drafts: createDraftService,
   rigs: createRigService,
   rigList: createRigListService,
+  checklists: createChecklistService,
   sessions: createSessionService,
   sessionList: createSessionListService,
   suggestions: createSuggestionService,
