@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"os"
 	"os/signal"
@@ -25,13 +26,13 @@ import (
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	if err := runServer(ctx, env.ToMap(os.Environ())); err != nil {
+	if err := runServer(ctx, env.ToMap(os.Environ()), os.Stdout); err != nil {
 		fmt.Fprintln(os.Stderr, "dev server failed:", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(ctx context.Context, environment map[string]string) (err error) {
+func runServer(ctx context.Context, environment map[string]string, logOutput io.Writer) (err error) {
 	settings, err := loadSettings(environment)
 	if err != nil {
 		return err
@@ -48,7 +49,7 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 		defer func() { err = errors.Join(err, removeAllData(context.WithoutCancel(ctx), settings, redisClient)) }()
 	}
 
-	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	logger := slog.New(slog.NewTextHandler(logOutput, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailer := fakeMailer{client: redisClient, key: settings.RedisNamespace + ":codes", logger: logger}
 	store := fakeStore{client: redisClient, key: settings.RedisNamespace + ":lapsed_purchases"}
 	instance, err := app.Open(ctx, settings.Server, app.Providers{

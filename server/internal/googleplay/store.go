@@ -92,9 +92,7 @@ func (s *Store) findExpiry(lineItems []*androidpublisher.SubscriptionPurchaseLin
 // classifyError separates refusals from outages, and drops the request's URL, which contains the purchase token.
 func classifyError(err error) error {
 	if responseError, ok := errors.AsType[*googleapi.Error](err); ok {
-		// 400 is a malformed token or another app's; 410 is a subscription that expired long ago. 404 is not a
-		// refusal, because a wrong package name causes it for every token.
-		if responseError.Code == http.StatusBadRequest || responseError.Code == http.StatusGone {
+		if isRefusal(responseError) {
 			return fmt.Errorf("%w: Google Play returned status %d", entitlement.ErrInvalidReceipt, responseError.Code)
 		}
 		return fmt.Errorf("purchases.subscriptionsv2.get returned status %d", responseError.Code)
@@ -103,4 +101,13 @@ func classifyError(err error) error {
 		err = requestError.Err
 	}
 	return fmt.Errorf("call purchases.subscriptionsv2.get: %w", err)
+}
+
+// isRefusal reports whether the token is malformed (400), unknown, or expired over 60 days ago (410). The status 404
+// alone is not enough, because a wrong package name causes it for every token.
+func isRefusal(responseError *googleapi.Error) bool {
+	isUnknownToken := slices.ContainsFunc(responseError.Errors, func(item googleapi.ErrorItem) bool {
+		return item.Reason == "purchaseTokenNotFound"
+	})
+	return isUnknownToken || responseError.Code == http.StatusBadRequest || responseError.Code == http.StatusGone
 }
