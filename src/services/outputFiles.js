@@ -2,6 +2,13 @@ import { formatLocalDate, getCurrentStart, getLocalTime } from '../domain/sessio
 import { getOutputDirectory } from './outputDirectory';
 
 /**
+ * @typedef {object} OutputFiles files that are ready for the share sheet
+ * @property {string[]} uris
+ * @property {string} mimeType
+ * @property {number} missingPhotoCount photos whose image is left out, because it is unreadable or not on this phone
+ */
+
+/**
  * Empties the output directory and runs task(createUri), which writes its files there. A failed or cancelled task leaves
  * no file. createUri('rigs', 'csv') returns the URI of "Retie-rigs-2027-01-10.csv".
  */
