@@ -1,8 +1,8 @@
 import { insertDraftPhoto } from '../../database/draftQueries';
 import { mergeRecords } from '../../database/recordQueries';
+import { createRecordCounts } from '../../domain/recordCounts';
 import { startStage } from '../taskProgress';
 import { compareBackup, getRecoveredEntity } from './restoreComparison';
-import { createRecordCounts } from './restorePreview';
 
 /** Stores each photo file of the backup that the phone lacks, under draftKey. Returns the count that neither holds. */
 async function stagePhotoFiles({ notebook, photos }, backup, draftKey, options) {

@@ -1,8 +1,10 @@
+import { selectUsage } from '../../database/rigQueries';
+import { createRecordCounts } from '../../domain/recordCounts';
 import { formatRigName } from '../../domain/rigs';
 import { compareBackup, getRecoveredEntity } from './restoreComparison';
 
 /**
- * @typedef {{ rig: number, session: number, photo: number }} RecordCounts
+ * @typedef {import('../../domain/recordCounts').RecordCounts} RecordCounts
  * @typedef {object} RecoverableItem a record of the backup that is deleted in the notebook
  * @property {string} id
  * @property {'rig' | 'session' | 'photo'} type
@@ -15,11 +17,9 @@ import { compareBackup, getRecoveredEntity } from './restoreComparison';
  * @property {RecordCounts} addedCounts
  * @property {RecordCounts} updatedCounts
  * @property {number} futureDatedCount
+ * @property {{ rigCount: number, sessionCount: number }} usage the notebook's live records before the restore
  * @property {RecoverableItem[]} recoverableItems
  */
-
-/** @returns {RecordCounts} */
-export const createRecordCounts = () => ({ rig: 0, session: 0, photo: 0 });
 
 /** @returns {Promise<RestorePreview>} what a restore would change. It validates every record and writes nothing. */
 export async function createRestorePreview(notebook, backup, options) {
@@ -29,6 +29,7 @@ export async function createRestorePreview(notebook, backup, options) {
     addedCounts: createRecordCounts(),
     updatedCounts: createRecordCounts(),
     futureDatedCount: 0,
+    usage: await notebook.read(selectUsage),
     recoverableItems: [],
   };
   const rigNames = new Map();

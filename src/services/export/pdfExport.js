@@ -5,8 +5,11 @@ import { renderDocument, renderPage } from './pdf/markup';
 import { drawRigPage } from './pdf/rigPage';
 
 /** Photos are reduced to their printed size, so this also bounds the HTML that is in memory. */
-export const RIGS_PER_VOLUME = 50;
+const RIGS_PER_VOLUME = 50;
 const PHOTO_QUALITY = 0.7;
+
+/** Returns the count of PDF files for rigCount rigs. */
+export const countVolumes = (rigCount) => Math.ceil(rigCount / RIGS_PER_VOLUME);
 
 /**
  * Prints one page for each rig, in volumes. A rig that is deleted meanwhile is left out.
@@ -14,7 +17,7 @@ const PHOTO_QUALITY = 0.7;
  * @returns {Promise<{ uris: string[], missingPhotoCount: number }>}
  */
 export async function writePdfFiles({ adapters, photos, rigs, stores }, { rigIds, createUri }, options) {
-  const volumeCount = Math.ceil(rigIds.length / RIGS_PER_VOLUME);
+  const volumeCount = countVolumes(rigIds.length);
   const advance = startStage(options, 'Drawing pages', rigIds.length + volumeCount);
   const { depthUnit } = stores.settings.getState();
   const dateText = formatLocalDate(getLocalTime(getCurrentStart(adapters.clock)), 'MMMM d, yyyy');

@@ -7,13 +7,14 @@ import { drawPanel } from './pageStyle';
 import { drawLines, sumHeights, takeFitting, wrapSpans, wrapText } from './textLayout';
 
 const PADDING = 9;
-const ROW_SPACING = 3;
+const ROW_SPACING = { stacked: 7, inline: 3 };
 const OVERFLOW_NOTE_HEIGHT = 14;
 const LABEL_STYLE = { fontSize: 8, fontWeight: 700, fill: DIAGRAM_COLORS.label };
 
 /** From the largest to the smallest. `isStacked` puts the type, the description and the other fields on separate lines. */
 export const DENSITIES = {
   large: { glyphScale: 0.95, titleSize: 12, detailSize: 10, isStacked: true },
+  regular: { glyphScale: 0.8, titleSize: 11, detailSize: 9, isStacked: true },
   medium: { glyphScale: 0.66, titleSize: 9.5, detailSize: 8, isStacked: true },
   small: { glyphScale: 0.42, titleSize: 8.5, detailSize: 8, isStacked: false },
   smallest: { glyphScale: 0.24, titleSize: 8, detailSize: 8, isStacked: false },
@@ -34,10 +35,10 @@ function wrapComponent(component, { titleSize, detailSize, isStacked }, maxWidth
 
 function measureRow(row, density, columnWidth) {
   const { width, minHeight, glyphY } = createRowDrawing(row, 0);
-  const { glyphScale } = density;
-  const textX = width * glyphScale + PADDING / 2;
+  const { glyphScale, isStacked } = density;
+  const textX = width * glyphScale + PADDING;
   const lines = wrapComponent(row.component, density, columnWidth - textX - PADDING);
-  const height = Math.max(minHeight * glyphScale, sumHeights(lines) + ROW_SPACING);
+  const height = Math.max(minHeight * glyphScale, sumHeights(lines) + ROW_SPACING[isStacked ? 'stacked' : 'inline']);
   const glyphCenterY = ((glyphY + minHeight) * glyphScale) / 2;
   const textY = Math.min(Math.max(glyphCenterY - sumHeights(lines) / 2, 0), height - sumHeights(lines));
   return { row, lines, height, textX, textY, glyphScale };

@@ -20,6 +20,7 @@ function wrapSections(sections, bodyStyle, width) {
 /** Returns the lines of a rig's conditions, notes and tags that fit `{ width, height }`. There may be none. */
 export function layOutNotes(rig, depthUnit, { width, height }) {
   const sections = [
+    ['PARTS', rig.components.length === 0 ? 'None recorded.' : null],
     ['CONDITIONS', summarizeConditions(rig.conditions, depthUnit)],
     ['NOTES', rig.notes],
     ['TAGS', rig.tags.join(' · ')],

@@ -21,6 +21,7 @@ function chooseDiagramLayout(components, box, twoColumnHeight) {
   const twoColumnBox = { ...box, height: twoColumnHeight };
   const candidates = [
     [oneColumnBox, 1, DENSITIES.large],
+    [oneColumnBox, 1, DENSITIES.regular],
     [oneColumnBox, 1, DENSITIES.medium],
     [twoColumnBox, 2, DENSITIES.medium],
     [twoColumnBox, 2, DENSITIES.small],

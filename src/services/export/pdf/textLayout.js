@@ -22,9 +22,15 @@ const WIDTH_CLASSES = [
 ];
 const DEFAULT_WIDTH = 1.1;
 
+const widthsByCharacter = new Map();
+
 function measureCharacter(character) {
-  const [baseCharacter] = character.normalize('NFD');
-  return WIDTH_CLASSES.find(([pattern]) => pattern.test(baseCharacter))?.[1] ?? DEFAULT_WIDTH;
+  if (!widthsByCharacter.has(character)) {
+    const [baseCharacter] = character.normalize('NFD');
+    const widthClass = WIDTH_CLASSES.find(([pattern]) => pattern.test(baseCharacter));
+    widthsByCharacter.set(character, widthClass?.[1] ?? DEFAULT_WIDTH);
+  }
+  return widthsByCharacter.get(character);
 }
 
 const measureText = (text, { fontSize }) =>
