@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import {
+  currentEntitlementIOS,
   deepLinkToSubscriptions,
   ErrorCode,
   fetchProducts,
@@ -11,6 +12,7 @@ import {
   requestPurchase,
   restorePurchases,
 } from 'expo-iap';
+import { Platform } from 'react-native';
 import { convertToProduct, findBasePlanOffer } from './storeProduct';
 
 /** The subscription's id in both stores. The server's APP_STORE_PRODUCT_IDS and GOOGLE_PLAY_PRODUCT_IDS must list it. */
@@ -19,7 +21,6 @@ export const PREMIUM_PRODUCT_ID = 'app.retie.premium';
 const PENDING_ERROR_CODES = [ErrorCode.DeferredPayment, ErrorCode.Pending];
 const ALREADY_OWNED_ERROR_CODES = [ErrorCode.AlreadyOwned, ErrorCode.DuplicatePurchase];
 
-const isPremiumPurchase = ({ productId }) => productId === PREMIUM_PRODUCT_ID;
 const fetchSubscriptions = () => fetchProducts({ skus: [PREMIUM_PRODUCT_ID], type: 'subs' });
 
 function reportFailure(error) {
@@ -44,9 +45,16 @@ async function fetchSubscription() {
   return subscription;
 }
 
-async function querySubscription() {
+async function listPurchases() {
   await initConnection();
-  const purchases = (await getAvailablePurchases()).filter(isPremiumPurchase);
+  // On iOS, getAvailablePurchases omits a subscription in its billing grace period, because its transaction has expired.
+  const purchases =
+    Platform.OS === 'ios' ? [await currentEntitlementIOS(PREMIUM_PRODUCT_ID)] : await getAvailablePurchases();
+  return purchases.filter((purchase) => purchase?.productId === PREMIUM_PRODUCT_ID);
+}
+
+async function querySubscription() {
+  const purchases = await listPurchases();
   await Promise.all(purchases.map(finishPurchase));
   const results = purchases.map(convertToResult);
   if (results.length > 0) return results.find(({ status }) => status === 'active') ?? results[0];
@@ -61,11 +69,11 @@ async function restoreSubscription() {
   return querySubscription();
 }
 
-/** Opens the payment sheet. The outcome arrives as an event; requestPurchase itself only rejects. */
+/** Opens the payment sheet. The outcome arrives as an event, or as a rejection of requestPurchase. */
 function requestSubscription(subscription) {
   const sku = PREMIUM_PRODUCT_ID;
   const request =
-    subscription.platform === 'ios'
+    Platform.OS === 'ios'
       ? { apple: { sku } }
       : {
           google: {
@@ -75,7 +83,12 @@ function requestSubscription(subscription) {
         };
   const listeners = [];
   return new Promise((resolve, reject) => {
-    listeners.push(purchaseUpdatedListener(resolve), purchaseErrorListener(reject));
+    listeners.push(
+      // For an existing subscriber, StoreKit repeats a transaction, which the default listener would drop.
+      purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+      // A concurrent product query reports its failure through the same event.
+      purchaseErrorListener((error) => error.code !== ErrorCode.QueryProduct && reject(error)),
+    );
     requestPurchase({ type: 'subs', request }).catch(reject);
   }).finally(() => listeners.forEach((listener) => listener.remove()));
 }

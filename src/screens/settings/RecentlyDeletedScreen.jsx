@@ -1,5 +1,11 @@
 import { Screen } from '../../components/Screen';
+import { DeletedItemList } from './DeletedItemList';
 
-export function RecentlyDeletedScreen() {
-  return <Screen title="RecentlyDeleted" />;
+/** The rigs and sessions that can still be restored. */
+export function RecentlyDeletedScreen({ navigation }) {
+  return (
+    <Screen title="Recently deleted" onBack={navigation.goBack}>
+      <DeletedItemList />
+    </Screen>
+  );
 }

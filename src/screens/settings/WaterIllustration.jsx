@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { DIAGRAM_COLORS } from '../../domain/diagram/palette';
@@ -14,7 +14,7 @@ export function WaterIllustration() {
   const gradientId = useId();
   const { isDark } = useTheme();
   return (
-    <View aria-hidden style={{ position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 390 420" preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>

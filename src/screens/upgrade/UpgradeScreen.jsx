@@ -10,9 +10,9 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { formatPeriod } from '../../domain/entitlement';
 import { useIsPremium } from '../../hooks/useStores';
 import { FeatureList } from './FeatureList';
+import { PremiumBanner } from './PremiumBanner';
 import { PurchaseBar } from './PurchaseBar';
 import { DEFAULT_HEADLINE, HEADLINES_BY_REASON, PREMIUM_FEATURES } from './upgradeContent';
-import { UpgradeHeadline } from './UpgradeHeadline';
 import { useUpgrade } from './useUpgrade';
 
 const ACTIVE_HEADLINE = { title: 'Premium is active', message: 'Everything below is unlocked. Tight lines!' };
@@ -47,7 +47,7 @@ export function UpgradeScreen({ navigation, route }) {
   return (
     <Screen title="Retie Premium" onClose={navigation.goBack} footer={footer}>
       <ScrollContent>
-        <UpgradeHeadline {...headline} />
+        <PremiumBanner {...headline} />
         <FeatureList items={PREMIUM_FEATURES} />
         {upgrade.product && (
           <AppText variant="small" color="textSecondary" align="center">

@@ -6,10 +6,10 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { DIAGRAM_COLORS } from '../../domain/diagram/palette';
 
 /**
- * The banner that says why Upgrade opened.
+ * An illustrated headline about Premium.
  * @param {{ title: string, message: string }} props
  */
-export function UpgradeHeadline({ title, message }) {
+export function PremiumBanner({ title, message }) {
   const styles = useStyles();
   return (
     <DiagramSurface style={styles.banner}>
