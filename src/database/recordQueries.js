@@ -42,6 +42,9 @@ export async function selectChildEntities(connection, type, rigId, deletedAt = n
 /**
  * Stores each record that is absent or has a later (updatedAt, writeId) than its row. Every record write goes through
  * this function. The caller has validated the content.
+ *
+ * A record from the server also replaces an acknowledged tombstone with a later version. The server has purged that
+ * tombstone and accepted the record since, so keeping the tombstone would leave this device different from the others.
  * @param {import('../domain/records').NotebookRecord[]} records
  * @param {{ isPending: boolean }} options isPending is false for records that come from the server
  * @returns {Promise<number>} the count of stored records
@@ -56,8 +59,8 @@ export async function mergeRecords(transaction, type, records, { isPending }) {
     content,
   ]);
   const { changes } = await transaction.run(
-    `INSERT INTO ${TABLE_NAMES[type]} (${RECORD_COLUMNS}, isPending, acknowledgedUpdatedAt)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ?2, iif(?2, NULL, value ->> 1)
+    `INSERT INTO ${TABLE_NAMES[type]} (${RECORD_COLUMNS}, isPending, isSeen, acknowledgedUpdatedAt)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ?2, NOT ?2, iif(?2, NULL, value ->> 1)
      FROM json_each(?1) WHERE true
      ON CONFLICT (id) DO UPDATE SET
        updatedAt = excluded.updatedAt,
@@ -65,9 +68,11 @@ export async function mergeRecords(transaction, type, records, { isPending }) {
        deletedAt = excluded.deletedAt,
        content = excluded.content,
        isPending = excluded.isPending,
+       isSeen = isSeen OR excluded.isSeen,
        acknowledgedUpdatedAt = coalesce(excluded.acknowledgedUpdatedAt, acknowledgedUpdatedAt),
        rejectionMessage = NULL
-     WHERE (excluded.updatedAt, excluded.writeId) > (updatedAt, writeId)`,
+     WHERE (excluded.updatedAt, excluded.writeId) > (updatedAt, writeId)
+       OR (NOT excluded.isPending AND NOT isPending AND deletedAt IS NOT NULL AND excluded.writeId <> writeId)`,
     [JSON.stringify(rows), Number(isPending)],
   );
   if (type === 'rig' && changes > 0) {

@@ -13,7 +13,7 @@ const RECORD_COLUMNS = `
 const defineContentColumn = (name, type, path = name) => `${name} ${type} AS (content ->> '$.${path}') STORED`;
 
 const createRecordIndexes = (table) => `
-  CREATE INDEX ${table}Pending ON ${table} (isPending) WHERE isPending;
+  CREATE INDEX ${table}Pending ON ${table} (rejectionMessage) WHERE isPending;
   CREATE INDEX ${table}Deleted ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL;`;
 
 const ADD_NEW_SESSION_TO_TOTALS = `
@@ -87,6 +87,7 @@ CREATE TABLE photos (
 ${createRecordIndexes('photos')}
 CREATE INDEX photosByRig ON photos (rigId, deletedAt, position);
 CREATE INDEX photosByHash ON photos (contentHash);
+CREATE INDEX photosUnsynced ON photos (syncState) WHERE syncState <> 'synced';
 
 CREATE TABLE rigSummaries (
   rigId TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,4 @@
+/** The route /account. */
+export function createAccountApi(client) {
+  return { deleteAccount: () => client.delete('/account') };
+}

@@ -1,0 +1,103 @@
+// The push queue. A row is queued while it has isPending and no rejectionMessage.
+import { CHILD_RECORD_TYPES, RECORD_TYPES } from '../domain/records';
+import { parseEntityRow, RECORD_COLUMNS, TABLE_NAMES } from './recordQueries';
+
+const IS_QUEUED = 'isPending AND rejectionMessage IS NULL';
+const IS_REJECTED = 'isPending AND rejectionMessage IS NOT NULL';
+
+/** An upper bound of the JSON around one record's content in a push. */
+const RECORD_OVERHEAD_BYTE_COUNT = 190;
+
+const HAS_NO_QUEUED_CHILD = CHILD_RECORD_TYPES.map(
+  (type) => `NOT EXISTS (SELECT 1 FROM ${TABLE_NAMES[type]} WHERE ${IS_QUEUED})`,
+).join(' AND ');
+
+/**
+ * The order of a push. A deleted rig waits for every session and photo, also for one that is queued during the push:
+ * another device would restore the rig if it saw the tombstone beside a live child.
+ */
+export const PUSH_GROUPS = [
+  { type: 'rig', condition: 'deletedAt IS NULL' },
+  ...CHILD_RECORD_TYPES.map((type) => ({ type, condition: 'true' })),
+  { type: 'rig', condition: `deletedAt IS NOT NULL AND ${HAS_NO_QUEUED_CHILD}` },
+];
+
+/**
+ * Returns the queued records of a group that follow afterRowId and fit the limits, and at least one if any follows.
+ * @returns {Promise<{ records: object[], lastRowId: number | null }>} records have the form of the API
+ */
+export async function selectQueuedBatch(connection, { type, condition }, { afterRowId, maxRecordCount, maxByteCount }) {
+  const queuedRows = `${TABLE_NAMES[type]} WHERE ${IS_QUEUED} AND ${condition} AND rowid > ?1`;
+  const { lastRowId } = await connection.getFirst(
+    `SELECT max(rowId) AS lastRowId FROM (
+       SELECT rowId, byteCount, sum(byteCount) OVER (ORDER BY rowId ROWS UNBOUNDED PRECEDING) AS totalByteCount
+       FROM (SELECT rowid AS rowId, octet_length(content) + ?2 AS byteCount FROM ${queuedRows} ORDER BY rowid LIMIT ?3)
+     ) WHERE totalByteCount <= max(?4, byteCount)`,
+    [afterRowId, RECORD_OVERHEAD_BYTE_COUNT, maxRecordCount, maxByteCount],
+  );
+  const { recordsJson } = await connection.getFirst(
+    `SELECT json_group_array(json_object(
+       'type', ?3, 'id', id, 'updatedAt', updatedAt, 'writeId', writeId, 'deletedAt', deletedAt, 'content', json(content)
+     )) AS recordsJson FROM ${queuedRows} AND rowid <= ?2`,
+    [afterRowId, lastRowId, type],
+  );
+  return { records: JSON.parse(recordsJson), lastRowId };
+}
+
+/**
+ * Records that the server has accepted these versions. Afterwards a row is pending exactly if it has another version.
+ * @param {{ id: string, updatedAt: number, writeId: string }[]} versions
+ */
+export async function acknowledgeVersions(transaction, type, versions) {
+  if (versions.length === 0) return;
+  const hasOtherVersion = '(updatedAt, writeId) <> (value ->> 1, value ->> 2)';
+  await transaction.run(
+    `UPDATE ${TABLE_NAMES[type]} AS record SET
+       isPending = ${hasOtherVersion},
+       rejectionMessage = iif(${hasOtherVersion}, rejectionMessage, NULL),
+       acknowledgedUpdatedAt = value ->> 1,
+       isSeen = 1
+     FROM json_each(?) WHERE record.id = value ->> 0`,
+    [JSON.stringify(versions.map(({ id, updatedAt, writeId }) => [id, updatedAt, writeId]))],
+  );
+}
+
+/** Gives a row that still has writeId a new version: at now, or just after the last one that the server accepted. */
+export function restampRecord(transaction, { type, id, writeId }, { now, newWriteId }) {
+  return transaction.run(
+    `UPDATE ${TABLE_NAMES[type]} SET updatedAt = max(?, coalesce(acknowledgedUpdatedAt, 0) + 1), writeId = ?
+     WHERE id = ? AND writeId = ?`,
+    [now, newWriteId, id, writeId],
+  );
+}
+
+/** Takes a row that still has writeId out of the queue until its next write. */
+export function rejectRecord(transaction, { type, id, writeId }, rejectionMessage) {
+  const sql = `UPDATE ${TABLE_NAMES[type]} SET rejectionMessage = ? WHERE id = ? AND writeId = ?`;
+  return transaction.run(sql, [rejectionMessage, id, writeId]);
+}
+
+/** Queues every record and photo file as if no server had seen it. */
+export async function queueAllRecords(transaction) {
+  for (const type of RECORD_TYPES) {
+    await transaction.run(
+      `UPDATE ${TABLE_NAMES[type]} SET isPending = 1, acknowledgedUpdatedAt = NULL, rejectionMessage = NULL
+       WHERE NOT (${IS_QUEUED} AND acknowledgedUpdatedAt IS NULL)`,
+    );
+  }
+  await transaction.run(`UPDATE photos SET syncState = 'local'`);
+}
+
+/** Returns the count of queued records. */
+export async function countQueuedRecords(connection) {
+  const counts = RECORD_TYPES.map((type) => `(SELECT count(*) FROM ${TABLE_NAMES[type]} WHERE ${IS_QUEUED})`);
+  return (await connection.getFirst(`SELECT ${counts.join(' + ')} AS recordCount`)).recordCount;
+}
+
+/** Returns the live entities that the server rejected, each with its rejectionMessage. */
+export async function selectRejectedEntities(connection, type) {
+  const rows = await connection.getAll(
+    `SELECT ${RECORD_COLUMNS}, rejectionMessage FROM ${TABLE_NAMES[type]} WHERE ${IS_REJECTED} AND +deletedAt IS NULL`,
+  );
+  return rows.map((row) => ({ ...parseEntityRow(row), rejectionMessage: row.rejectionMessage }));
+}
