@@ -51,3 +51,16 @@ export function listRecentMonths(localTime, monthCount) {
     endTime: getMonthStart(index + 2 - monthCount),
   }));
 }
+
+/**
+ * Returns the `{ startedAt, utcOffsetMinutes }` of start moved to localTime. A start in the clock's time zone follows
+ * that zone's daylight saving. A start from another zone keeps its offset.
+ */
+export function moveStart({ startedAt, utcOffsetMinutes }, localTime, clock) {
+  const getTimestamp = (offsetMinutes) => localTime - offsetMinutes * millisecondsInMinute;
+  const getOffset = (estimatedOffsetMinutes) => clock.getUtcOffsetMinutes(getTimestamp(estimatedOffsetMinutes));
+  const isInClockZone = clock.getUtcOffsetMinutes(startedAt) === utcOffsetMinutes;
+  // The second lookup corrects an estimate that fell on the wrong side of a daylight-saving change.
+  const offsetMinutes = isInClockZone ? getOffset(getOffset(utcOffsetMinutes)) : utcOffsetMinutes;
+  return { startedAt: getTimestamp(offsetMinutes), utcOffsetMinutes: offsetMinutes };
+}
