@@ -7,7 +7,7 @@ import { TOTALS_COLUMNS } from './rigQueries';
  * @property {string | null} tagKey
  * @property {string | null} speciesKey
  * @property {string | null} style
- * @property {object} conditions `clarity`, `wind`, `timeOfDay`, `minDepthM` (included) and `maxDepthM` (excluded)
+ * @property {object} conditions `clarity`, `wind`, `timeOfDay`, `minimumM` (included) and `maximumM` (excluded)
  */
 
 /** `sortKey` must equal the expression of its index in the schema. `tieKeys` end in rigId, so the order is total. */
@@ -26,8 +26,8 @@ const SESSION_PREDICATES = {
   clarity: 'clarity = ?',
   wind: 'wind = ?',
   timeOfDay: 'timeOfDay = ?',
-  minDepthM: 'depthM >= ?',
-  maxDepthM: 'depthM < ?',
+  minimumM: 'depthM >= ?',
+  maximumM: 'depthM < ?',
 };
 
 const RIG_PREDICATES = {
@@ -121,10 +121,8 @@ export async function selectFirstPhotos(connection, rigIds) {
   return (await connection.getAll(sql, [JSON.stringify(rigIds)])).map(parseEntityRow);
 }
 
-/** Returns the distinct terms of a kind in live rigs as `{ key, label }`, the most used first. */
-export function selectTermOptions(connection, kind) {
-  return connection.getAll(
-    'SELECT key, min(label) AS label FROM rigTerms WHERE kind = ? GROUP BY key ORDER BY count(*) DESC, key',
-    [kind],
-  );
+/** Returns one spelling of each distinct term of a kind in live rigs, the most used first. */
+export async function selectTermLabels(connection, kind) {
+  const sql = 'SELECT min(label) AS label FROM rigTerms WHERE kind = ? GROUP BY key ORDER BY count(*) DESC, key';
+  return (await connection.getAll(sql, [kind])).map(({ label }) => label);
 }
