@@ -1,9 +1,7 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedRecordState } from '../../components/DeletedRecordState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { TOMBSTONE_RETENTION_DAYS } from '../../domain/limits';
 import { useNotebookQuery } from '../../hooks/useNotebookQuery';
 import { RigBottomBar } from './detail/RigBottomBar';
 import { RigDetailContent } from './detail/RigDetailContent';
@@ -29,18 +27,7 @@ export function RigDetailScreen({ navigation, route }) {
   if (details === null) {
     return (
       <Screen title="Rig" onBack={navigation.goBack}>
-        <EmptyState
-          icon="trash-outline"
-          title="This rig has been deleted"
-          message={`A deleted rig can be restored for ${TOMBSTONE_RETENTION_DAYS} days.`}
-          actions={
-            <Button
-              title="Open Recently deleted"
-              variant="outline"
-              onPress={() => navigation.navigate('RecentlyDeleted')}
-            />
-          }
-        />
+        <DeletedRecordState subject="rig" />
       </Screen>
     );
   }
