@@ -40,6 +40,7 @@ test('Compare', async ({ page }) => {
     .last()
     .click();
   await expect(page.getByText('1 difference')).toBeVisible();
+  await page.getByRole('radio', { name: 'All' }).click();
   await captureScreen(page, 'compare-all');
   await page.getByRole('radio', { name: 'Changes' }).click();
   await captureScreen(page, 'compare-changes');

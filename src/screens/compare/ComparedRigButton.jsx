@@ -4,7 +4,6 @@ import { Card } from '../../components/Card';
 import { RigThumbnail } from '../../components/diagram/RigThumbnail';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { formatRigName } from '../../domain/rigs';
 
 const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
@@ -20,7 +19,7 @@ export function ComparedRigButton({ side, entry, onPress }) {
 
   return (
     <Card
-      aria-label={`${side.name}: ${rig ? formatRigName(rig) : 'not chosen'}`}
+      aria-label={`${side.name}: ${rig ? [rig.variantName, rig.name].filter(Boolean).join(', ') : 'not chosen'}`}
       style={[styles.card, { borderBottomColor: colors[side.color] }]}
       onPress={onPress}
     >

@@ -11,13 +11,16 @@ import { useDepthUnit } from '../../hooks/useStores';
 import { DifferenceRow } from './DifferenceRow';
 
 const FILTER_LABELS = { all: 'All', changes: 'Changes' };
+/** A longer table starts filtered, or its differences and the results would be several screens down. */
+const MAX_ROW_COUNT_FOR_ALL = 12;
 
 /** Every attribute of two rigs side by side, with a filter for the changes. */
 export function DifferenceTable({ leftRig, rightRig }) {
   const styles = useStyles();
-  const [filter, setFilter] = useState('all');
+  const [chosenFilter, setFilter] = useState(null);
   const rows = compareRigs(leftRig, rightRig, useDepthUnit());
   const differentRows = rows.filter(isDifferent);
+  const filter = chosenFilter ?? (rows.length > MAX_ROW_COUNT_FOR_ALL && differentRows.length > 0 ? 'changes' : 'all');
   const visibleRows = filter === 'all' ? rows : differentRows;
 
   return (
@@ -38,7 +41,7 @@ export function DifferenceTable({ leftRig, rightRig }) {
       />
       <Card isPadded={false}>
         {visibleRows.length > 0 ? (
-          <View role="list" aria-label="Comparison" style={styles.list}>
+          <View role="list" aria-label="Comparison" style={filter === 'all' && styles.list}>
             {visibleRows.map((row) => (
               <DifferenceRow key={row.key} row={row} />
             ))}
