@@ -26,6 +26,8 @@ export const deviceAdapters = {
   files,
   images,
   photoPicker,
+  /** The directories in the cache into which expo-image-picker and expo-image-manipulator write. */
+  imageCacheDirectoryNames: ['ImagePicker', 'ImageManipulator'],
   documentPicker,
   printer,
   sharing,

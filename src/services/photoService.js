@@ -65,6 +65,11 @@ export function createPhotoService({ adapters, notebook }) {
       return { id: crypto.createUuid(), contentHash: await storeForDraft(draftKey, bytes), caption: null };
     },
 
+    /** Removes the copies that an interrupted import left in the cache. They still hold their EXIF location. */
+    async removeCachedImages() {
+      for (const name of adapters.imageCacheDirectoryNames) await files.remove(`${files.getCacheDirectory()}${name}/`);
+    },
+
     /** Removes the files to which no photo, tombstone or draft refers. The default is to check every file. */
     async removeUnreferencedFiles(contentHashes) {
       const candidateHashes = contentHashes ?? (await listFileHashes());

@@ -12,12 +12,13 @@ import {
   UPGRADE_REASONS,
 } from '../domain/plan';
 import { hasSameContent } from '../domain/records';
+import { MISSING_VARIANT_NAME_MESSAGE } from '../domain/rigForm';
 import { cleanText, normalizeText } from '../domain/text';
 
 async function assertValidVariantName(connection, { id, parentRigId, variantName }) {
   const createError = (message) => new ValidationError([{ path: 'variantName', message }]);
   const key = normalizeText(variantName);
-  if (!key) throw createError('Give this variant a name.');
+  if (!key) throw createError(MISSING_VARIANT_NAME_MESSAGE);
   const siblings = await selectVariants(connection, parentRigId);
   if (siblings.some((sibling) => sibling.id !== id && normalizeText(sibling.variantName) === key)) {
     throw createError('This rig already has a variant with that name.');

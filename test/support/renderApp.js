@@ -38,7 +38,7 @@ export async function renderApp({ device = createTestDevice(), isPremium = false
 /** Waits for the element with this role and name, and presses it. */
 export async function pressByRole(role, name) {
   const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 export const pressButton = (name) => pressByRole('button', name);

@@ -45,13 +45,14 @@ function createFakeAppState() {
 
 function createMediaAdapters(files) {
   async function writeTemporaryFile(bytes) {
-    const uri = `${files.getCacheDirectory()}${randomUUID()}`;
+    const uri = `${files.getCacheDirectory()}Media/${randomUUID()}`;
     await files.writeBytes(uri, bytes);
     return uri;
   }
   const pickPhoto = async () => ({ isDenied: false, uris: [await writeTemporaryFile(createJpegBytes())] });
 
   return {
+    imageCacheDirectoryNames: ['Media'],
     photoPicker: createScriptedPhotoPicker({ takePhoto: pickPhoto, pickFromLibrary: pickPhoto }),
     documentPicker: { pickFile: async () => null },
     printer: { printToFile: (html) => writeTemporaryFile(Buffer.from(html)) },
