@@ -1,7 +1,7 @@
 import { Card } from '../../components/Card';
-import { ChipGroup } from '../../components/ChipGroup';
 import { FormChoiceField } from '../../components/FormChoiceField';
 import { FormTextField } from '../../components/FormTextField';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { STYLE_LABELS } from '../../domain/labels';
 import { MAX_LENGTHS } from '../../domain/limits';
 import { SuggestionTextField } from './SuggestionTextField';
@@ -26,9 +26,16 @@ export function BasicsCard({ form }) {
       {isVariant && (
         <FormTextField control={control} name="variantName" label="Variant name" maxLength={MAX_LENGTHS.variantName} />
       )}
-      <SuggestionTextField form={form} name="species" kind="species" label="Species" maxLength={MAX_LENGTHS.species} />
+      <SuggestionTextField
+        form={form}
+        name="species"
+        kind="species"
+        label="Species"
+        placeholder="What you fish it for"
+        maxLength={MAX_LENGTHS.species}
+      />
       <FormChoiceField
-        as={ChipGroup}
+        as={SegmentedControl}
         control={control}
         name="style"
         label="Style"

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ComponentGlyph } from '../../components/diagram/ComponentGlyph';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { describeComponent, formatComponentKind } from '../../domain/diagram/rows';
+import { formatComponentKind } from '../../domain/diagram/rows';
 import { COMPONENT_TYPE_LABELS } from '../../domain/labels';
 
 /**
@@ -17,13 +17,12 @@ export function ComponentSummary({ control, name, isExpanded, onPress }) {
   const component = useWatch({ control, name });
   const { type, description, size, color, material, lengthText } = component;
   const hasDescription = !isExpanded && description !== '';
-  const details = [hasDescription && formatComponentKind(component), size, color, material, lengthText];
+  const details = [hasDescription && formatComponentKind(component), lengthText, size, color, material];
   const detailText = details.filter(Boolean).join(' · ');
 
   return (
     <Pressable
       role="button"
-      aria-label={describeComponent(component)}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
@@ -34,7 +33,7 @@ export function ComponentSummary({ control, name, isExpanded, onPress }) {
           {hasDescription ? description : COMPONENT_TYPE_LABELS[type]}
         </AppText>
         {!isExpanded && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {detailText || 'Add its details'}
           </AppText>
         )}

@@ -23,7 +23,7 @@ export function LineOrderCard({ components, onOpen }) {
       <ListRow
         icon="swap-vertical"
         title="Order on the line"
-        subtitle="See the rig drawn, and move or insert parts"
+        subtitle="Move and insert parts"
         hasChevron
         onPress={openSheet}
       />

@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { DIAGRAM_COLORS } from '../../domain/diagram/palette';
 import { createDiagramRows, describeComponent } from '../../domain/diagram/rows';
+import { useVisibleRow } from './useVisibleRow';
 
 const getRowId = (row) => row.component.id;
 
@@ -25,11 +26,13 @@ export function SortableDiagram({ components, selectedId, onSelect, onReorder })
   const styles = useStyles();
   const { adapters } = useServices();
   const scrollViewRef = useAnimatedRef();
+  const ids = components.map(({ id }) => id);
+  const { scrollViewProps, recordRowLayout } = useVisibleRow(scrollViewRef, ids, selectedId);
 
   function renderRow({ item: row, index }) {
     const isSelected = getRowId(row) === selectedId;
     return (
-      <View style={styles.row}>
+      <View style={styles.row} onLayout={(event) => recordRowLayout(getRowId(row), event)}>
         {isSelected && <View style={styles.selection} />}
         <Pressable
           role="radio"
@@ -55,9 +58,9 @@ export function SortableDiagram({ components, selectedId, onSelect, onReorder })
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content} {...scrollViewProps}>
       <AppText variant="caption" color="textSecondary">
-        Drag a part by its handle, or tap it and use the buttons.
+        Drag a handle, or tap a part to select it.
       </AppText>
       <DiagramSurface role="radiogroup" aria-label="Parts, from the rod down" style={styles.surface}>
         <Sortable.Grid

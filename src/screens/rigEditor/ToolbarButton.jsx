@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({ colors, opacity, radii, sizes, spacing }
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.largeTouchTarget,
     minHeight: sizes.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
