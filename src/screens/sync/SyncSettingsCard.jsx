@@ -1,4 +1,42 @@
-/** The sync section of Settings. */
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
+import { useIsPremium } from '../../hooks/useStores';
+import { formatChangeCount } from './describeSyncStatus';
+import { useSyncStatus } from './useSyncStatus';
+import { useSyncToggle } from './useSyncToggle';
+
+/** The sync section of Settings: the toggle, and the status as a row that opens Sync. */
 export function SyncSettingsCard() {
-  return null;
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const setSyncEnabled = useSyncToggle();
+  const { enabled, email, pendingCount, lastSyncText, description } = useSyncStatus();
+  const detailLines = [
+    pendingCount > 0 && `${formatChangeCount(pendingCount)} pending`,
+    lastSyncText && `Last sync: ${lastSyncText}`,
+  ];
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        icon="phone-portrait-outline"
+        title="Cloud sync"
+        subtitle={email ?? (isPremium ? 'One notebook on all your phones' : 'Part of Premium')}
+        isLocked={!isPremium && !enabled}
+        switchValue={enabled}
+        onSwitchChange={setSyncEnabled}
+      />
+      <Divider />
+      <ListRow
+        leading={<Icon name={description.icon} size={22} color={description.color} />}
+        title={description.title}
+        subtitle={detailLines.filter(Boolean).join('\n')}
+        hasChevron
+        onPress={() => navigation.navigate('Sync')}
+      />
+    </Card>
+  );
 }
