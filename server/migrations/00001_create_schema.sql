@@ -59,7 +59,9 @@ CREATE TABLE records (
     content            text,
     PRIMARY KEY (account_id, id, type)
 );
-CREATE INDEX records_sequence ON records (account_id, sequence);
+-- Every row has sequence > 0. The predicate limits the index to queries that repeat it, so that a lookup by id cannot
+-- be planned as a scan of the account's rows when the statistics underestimate the account.
+CREATE INDEX records_sequence ON records (account_id, sequence) WHERE sequence > 0;
 CREATE INDEX records_tombstones ON records (received_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX records_content_hash ON records (account_id, content_hash) WHERE content_hash IS NOT NULL;
 

@@ -173,7 +173,7 @@ func (d *Decoder) decodeContent(header record, value any) (*content, error) {
 		}
 	}
 	// Encoding the validated value again drops padding, so the schema bounds the stored size.
-	encoded, err := json.Marshal(value, json.Deterministic(true))
+	encoded, err := json.Marshal(&value, json.Deterministic(true))
 	if err != nil {
 		return nil, err
 	}

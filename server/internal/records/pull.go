@@ -21,6 +21,7 @@ const (
 
 // findPageSQL returns the first changes after @since that fit in @maxByteCount, and always the first one.
 // octet_length reads only a value's header, so the content of a row that does not fit is never loaded.
+// "sequence > 0" is the predicate of the index records_sequence.
 const findPageSQL = `
 SELECT sequence, has_next, type, id, updated_at, write_id, deleted_at, content
 FROM (
@@ -29,7 +30,7 @@ FROM (
 		row_number() OVER changes AS row_number,
 		sum(coalesce(octet_length(content), 0) + @overheadByteCount) OVER changes AS total_byte_count
 	FROM records
-	WHERE account_id = @accountID AND sequence > @since
+	WHERE account_id = @accountID AND sequence > @since AND sequence > 0
 	WINDOW changes AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
 	ORDER BY sequence
 	LIMIT @maxRecordCount
@@ -43,6 +44,9 @@ func (s *Service) PullPage(ctx context.Context, accountID, since string) (api.Pu
 	// One snapshot covers the account row and the records, so the counter is a valid cursor for the last page.
 	snapshot := &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := forceIndexScans(tx); err != nil {
+			return err
+		}
 		owner, err := account.Find(tx, accountID)
 		if err != nil {
 			return err

@@ -24,6 +24,9 @@ type PushOutcome struct {
 func (s *Service) PushBatch(ctx context.Context, accountID string, batch Batch) (PushOutcome, error) {
 	var outcome PushOutcome
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := forceIndexScans(tx); err != nil {
+			return err
+		}
 		owner, err := account.Lock(tx, accountID)
 		if err != nil {
 			return err
