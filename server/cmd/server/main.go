@@ -15,6 +15,7 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"retie/server/internal/api"
 	"retie/server/internal/app"
@@ -44,6 +45,7 @@ func runCommand(ctx context.Context, args []string, environment map[string]strin
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(redisLogger{logger})
 	providers, err := buildProviders(environment)
 	if err != nil {
 		return err
@@ -91,4 +93,13 @@ func buildProviders(environment map[string]string) (app.Providers, error) {
 		}
 	}
 	return app.Providers{Mailer: smtp, Stores: stores}, nil
+}
+
+// redisLogger puts the Redis client's connection warnings in the structured log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
 }

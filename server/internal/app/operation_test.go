@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"retie/server/internal/api"
+	"retie/server/internal/entitlement"
 	"retie/server/internal/testsupport"
 )
 
@@ -145,7 +146,7 @@ func TestLogsHaveRequestIDAndNoCredential(t *testing.T) {
 	device := server.signIn(email)
 	code := device.receiveCode(email)
 	device.postJSON("/auth/email/verify", object{"email": email, "code": code + "x"})
-	server.store.setAnswer("secret-receipt", storeAnswer{}.subscription, errStoreOutage)
+	server.store.setAnswer("secret-receipt", entitlement.Subscription{}, errStoreOutage)
 	requestID := device.verifyPurchase("secret-receipt").header.Get("X-Request-Id")
 
 	require.NotEmpty(t, requestID)

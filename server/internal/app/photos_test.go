@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 	"testing/iotest"
@@ -92,6 +93,19 @@ func TestInterruptedUploadLeavesNoFile(t *testing.T) {
 	temporaryFiles, err := os.ReadDir(temporaryDirectory)
 	require.NoError(t, err)
 	require.Empty(t, temporaryFiles)
+}
+
+func TestStorageFailureGives503AndLeavesFileUnstored(t *testing.T) {
+	server := startServer(t, nil)
+	device := server.signInSubscriber(email)
+	photo := buildPhoto(buildJPEG("a"))
+	device.storeRecords(photo)
+	// A file in place of the account's directory makes the write fail.
+	require.NoError(t, os.WriteFile(filepath.Join(server.environment["PHOTO_DIRECTORY"], device.accountID), nil, 0o600))
+
+	device.uploadPhoto(photo, buildJPEG("a")).requireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+
+	require.False(t, *device.pushRecords(photo)[0].HasFile)
 }
 
 func TestPhotoQuotaRefusesNewFileAndAllowsRepeatedUpload(t *testing.T) {

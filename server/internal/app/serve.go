@@ -29,7 +29,7 @@ func (a *App) Listen() (net.Listener, error) {
 // Serve answers requests and runs the jobs until ctx ends. It then closes the WebSockets and gives requests in
 // progress shutdownTimeout to finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	runner, err := jobs.StartRunner(a.settings.RedisURL, a.settings.RedisNamespace, a.ListJobs(), a.Logger)
+	runner, err := jobs.StartRunner(a.Redis.Options(), a.settings.RedisNamespace, a.ListJobs(), a.Logger)
 	if err != nil {
 		return errors.Join(err, listener.Close())
 	}

@@ -14,7 +14,7 @@ import (
 	"retie/server/internal/database"
 )
 
-// jsonSerializer implements echo.JSONSerializer with encoding/json/v2, which copies stored content much faster.
+// jsonSerializer implements echo.JSONSerializer with the JSON package that decodes the requests.
 type jsonSerializer struct{}
 
 func (jsonSerializer) Serialize(c echo.Context, value any, _ string) error {

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 )
 
 const (
@@ -33,10 +34,15 @@ type Runner struct {
 
 // StartRunner runs jobs from the queue queueName until Stop. Every instance schedules every job, and asynq's
 // uniqueness lock drops a task while an equal one is queued or running. A failed job waits for its next schedule.
-func StartRunner(redisURL, queueName string, jobs []Job, logger *slog.Logger) (*Runner, error) {
-	connection, err := asynq.ParseRedisURI(redisURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+func StartRunner(options *redis.Options, queueName string, jobs []Job, logger *slog.Logger) (*Runner, error) {
+	// asynq.ParseRedisURI would drop the URL's username.
+	connection := asynq.RedisClientOpt{
+		Network:   options.Network,
+		Addr:      options.Addr,
+		Username:  options.Username,
+		Password:  options.Password,
+		DB:        options.DB,
+		TLSConfig: options.TLSConfig,
 	}
 	scheduler := asynq.NewScheduler(connection, &asynq.SchedulerOpts{
 		Logger:   asynqLogger{logger},

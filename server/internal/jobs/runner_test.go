@@ -9,6 +9,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
 	"retie/server/internal/jobs"
@@ -23,9 +24,11 @@ const (
 // startRunners starts runnerCount runners on one queue, with a job that is due every second.
 func startRunners(t *testing.T, runnerCount int, run func(context.Context) error) *testsupport.LogBuffer {
 	environment := testsupport.NewEnvironment(t)
+	options, err := redis.ParseURL(environment["REDIS_URL"])
+	require.NoError(t, err)
 	logs := &testsupport.LogBuffer{}
 	for range runnerCount {
-		runner, err := jobs.StartRunner(environment["REDIS_URL"], environment["REDIS_NAMESPACE"],
+		runner, err := jobs.StartRunner(options, environment["REDIS_NAMESPACE"],
 			[]jobs.Job{{Name: "example", Schedule: "@every 1s", Run: run}}, slog.New(slog.NewTextHandler(logs, nil)))
 		require.NoError(t, err)
 		t.Cleanup(runner.Stop)

@@ -8,6 +8,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"runtime"
 )
 
 const (
@@ -36,7 +37,10 @@ func (s diskStore) Put(_ context.Context, key string, content io.ReadSeeker) err
 	if err := writeFile(path+partialSuffix, content); err != nil {
 		return errors.Join(err, removeFile(path+partialSuffix))
 	}
-	return os.Rename(path+partialSuffix, path)
+	if err := os.Rename(path+partialSuffix, path); err != nil {
+		return err
+	}
+	return errors.Join(syncDirectory(filepath.Dir(path)), syncDirectory(s.directory))
 }
 
 func (s diskStore) Open(_ context.Context, key string) (io.ReadCloser, error) {
@@ -72,6 +76,18 @@ func writeFile(path string, content io.Reader) error {
 	}
 	_, err = io.Copy(file, content)
 	return errors.Join(err, file.Sync(), file.Close())
+}
+
+// syncDirectory makes the directory's entries survive a power failure, as the database row that refers to them does.
+func syncDirectory(path string) error {
+	if runtime.GOOS == "windows" {
+		return nil // Windows cannot flush a directory.
+	}
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
 }
 
 func removeFile(path string) error {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"io"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
@@ -11,6 +12,9 @@ import (
 
 	"retie/server/internal/config"
 )
+
+// s3Timeout bounds the operations that run under an account lock, which also holds a database connection.
+const s3Timeout = 10 * time.Second
 
 type s3Store struct {
 	client *s3.Client
@@ -35,6 +39,8 @@ func newS3Store(settings config.Storage) Store {
 }
 
 func (s s3Store) Put(ctx context.Context, key string, content io.ReadSeeker) error {
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	_, err := s.client.PutObject(ctx, &s3.PutObjectInput{Bucket: s.bucket, Key: &key, Body: content})
 	return err
 }
@@ -51,6 +57,8 @@ func (s s3Store) Open(ctx context.Context, key string) (io.ReadCloser, error) {
 }
 
 func (s s3Store) Exists(ctx context.Context, key string) (bool, error) {
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: s.bucket, Key: &key})
 	if _, ok := errors.AsType[*types.NotFound](err); ok {
 		return false, nil
@@ -59,6 +67,8 @@ func (s s3Store) Exists(ctx context.Context, key string) (bool, error) {
 }
 
 func (s s3Store) Delete(ctx context.Context, key string) error {
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	_, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: s.bucket, Key: &key})
 	return err
 }
