@@ -21,6 +21,7 @@ export function BasicsCard({ form }) {
         placeholder="Such as Dock drop shot"
         maxLength={MAX_LENGTHS.name}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus(isVariant ? 'variantName' : 'species')}
       />
       {isVariant && (

@@ -25,9 +25,10 @@ const MIN_FIELD_WIDTH = 120;
  * @param {object} props
  * @param {string} props.name the component's form value
  * @param {object} [props.savedComponent] its stored version, whose values stay editable after a lapse
+ * @param {boolean} [props.focusesEmptyDescription]
  * @param {() => void} props.onLockedPress
  */
-export function ComponentFields({ form, name, savedComponent, onLockedPress }) {
+export function ComponentFields({ form, name, savedComponent, focusesEmptyDescription = false, onLockedPress }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { suggestions } = useServices();
@@ -63,6 +64,7 @@ export function ComponentFields({ form, name, savedComponent, onLockedPress }) {
         name={`${name}.${field}`}
         label={label}
         maxLength={MAX_LENGTHS[field]}
+        autoFocus={focusesEmptyDescription && field === 'description' && !openedComponent.description}
         autoCorrect={false}
         enterKeyHint={nextField ? 'next' : 'done'}
         submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}

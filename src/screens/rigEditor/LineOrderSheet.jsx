@@ -83,7 +83,7 @@ export function LineOrderSheet({ isVisible, components, onClose }) {
           footer={<Button title="Done" onPress={() => setIsEditing(false)} />}
           onClose={() => setIsEditing(false)}
         >
-          <ComponentFields {...components.getFieldsProps(selectedId)} />
+          <ComponentFields focusesEmptyDescription {...components.getFieldsProps(selectedId)} />
         </BottomSheet>
       )}
     </>

@@ -17,29 +17,25 @@ export function useKeyedList(form, listName) {
   useEffect(() => hideToast, [hideToast]);
 
   const getItemName = (id) => `${listName}.byId.${id}`;
+  const getItem = (id) => form.getValues(getItemName(id));
   const setIds = (nextIds) => form.setValue(idsName, nextIds);
   const moveItem = (id, index) => setIds(moveIdToIndex(form.getValues(idsName), id, index));
 
-  return {
-    ids,
-    setIds,
-    moveItem,
-    getItemName,
-    getItem: (id) => form.getValues(getItemName(id)),
+  /** The default index is the end. */
+  function insertItem(item, index = Infinity) {
+    // An Undo after this insertion could exceed the list's limit.
+    hideToast();
+    form.setValue(getItemName(item.id), item);
+    moveItem(item.id, index);
+  }
 
-    /** The default index is the end. */
-    insertItem(item, index = Infinity) {
-      // An Undo after this insertion could exceed the list's limit.
-      hideToast();
-      form.setValue(getItemName(item.id), item);
-      moveItem(item.id, index);
-    },
+  /** With undoMessage, a toast offers to put the item back. */
+  function removeItem(id, undoMessage) {
+    const item = getItem(id);
+    const undoRemoval = () => insertItem(item, ids.indexOf(id));
+    setIds(ids.filter((otherId) => otherId !== id));
+    if (undoMessage) showToast({ message: undoMessage, actionLabel: 'Undo', onAction: undoRemoval });
+  }
 
-    /** With undoMessage, a toast offers to put the item back. */
-    removeItem(id, undoMessage) {
-      const index = ids.indexOf(id);
-      setIds(ids.filter((otherId) => otherId !== id));
-      if (undoMessage) showToast({ message: undoMessage, actionLabel: 'Undo', onAction: () => moveItem(id, index) });
-    },
-  };
+  return { ids, setIds, getItemName, getItem, insertItem, moveItem, removeItem };
 }
