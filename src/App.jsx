@@ -14,6 +14,7 @@ import { useAppStartup } from './hooks/useAppStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import { StartupErrorScreen } from './screens/StartupErrorScreen';
+import { SyncPrompts } from './screens/sync/SyncPrompts';
 
 /**
  * The whole app.
@@ -44,6 +45,7 @@ export function App({ adapters, children }) {
                     <DialogProvider>
                       <ThemedNavigationContainer>
                         <RootNavigator />
+                        <SyncPrompts />
                         {children}
                       </ThemedNavigationContainer>
                     </DialogProvider>
