@@ -8,6 +8,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { UPGRADE_REASONS } from '../../../domain/plan';
 import { formatRigName } from '../../../domain/rigs';
 import { usePlanGate } from '../../../hooks/usePlanGate';
+import { useRigPdf } from '../../../hooks/useRigPdf';
 import { useIsPremium } from '../../../hooks/useStores';
 import { useRigDeletion } from './useRigDeletion';
 
@@ -19,6 +20,7 @@ export function RigHeaderActions({ details }) {
   const { showToast } = useToast();
   const { checkFeature } = usePlanGate();
   const isPremium = useIsPremium();
+  const { shareRigPdf, progressDialog } = useRigPdf();
   const confirmAndDeleteRig = useRigDeletion();
   const [isNamingVariant, setIsNamingVariant] = useState(false);
   const rigId = details.rig.id;
@@ -36,6 +38,7 @@ export function RigHeaderActions({ details }) {
       feature: UPGRADE_REASONS.compare,
       run: () => navigation.navigate('Compare', { leftRigId: rigId }),
     },
+    { label: 'Share as PDF', icon: 'share-outline', feature: UPGRADE_REASONS.export, run: () => shareRigPdf(rigId) },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, run: () => confirmAndDeleteRig(details) },
   ];
 
@@ -67,6 +70,7 @@ export function RigHeaderActions({ details }) {
         onSubmit={createVariant}
         onClose={() => setIsNamingVariant(false)}
       />
+      {progressDialog}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { SearchField } from '../../../components/SearchField';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { hasConditionFilter, listActiveFilters } from '../../../domain/rigFilters';
 import { formatCount, formatInteger } from '../../../domain/text';
+import { RigDraftNotice } from '../../rigEditor/RigDraftNotice';
 import { RigFilterSheet } from './RigFilterSheet';
 import { TagFilterRow } from './TagFilterRow';
 
@@ -23,6 +24,7 @@ export function RigListHeader({ options, filterState }) {
 
   return (
     <View style={styles.header}>
+      <RigDraftNotice style={styles.notice} />
       <View style={styles.row}>
         <SearchField
           placeholder="Search rigs"
@@ -38,7 +40,7 @@ export function RigListHeader({ options, filterState }) {
           style={[styles.filterButton, hasActiveFilter && styles.activeFilterButton]}
         />
       </View>
-      <View>
+      <View style={styles.filterRows}>
         <TagFilterRow tags={options.tags} selectedTag={filters.tag} onChange={(tag) => updateFilters({ tag })} />
         {hasActiveFilter && (
           <ChipRow>
@@ -56,7 +58,7 @@ export function RigListHeader({ options, filterState }) {
           </View>
         )}
       </View>
-      {hasConditionFilter(filters) && <PatternsCaption style={styles.caption} />}
+      {hasConditionFilter(filters) && <PatternsCaption style={styles.notice} />}
       <RigFilterSheet
         isVisible={isSheetVisible}
         options={options}
@@ -70,6 +72,7 @@ export function RigListHeader({ options, filterState }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  filterRows: { minHeight: spacing.xs },
   flexible: { flex: 1 },
   filterButton: {
     width: 50,
@@ -81,5 +84,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   activeFilterButton: { borderColor: colors.primary, backgroundColor: colors.primary },
   clearButton: { marginRight: -spacing.md },
-  caption: { marginBottom: spacing.sm },
+  notice: { marginBottom: spacing.sm },
 }));
