@@ -45,16 +45,16 @@ export async function selectQueuedBatch(connection, { type, condition }, { after
 }
 
 /**
- * Records that the server has accepted these versions. Afterwards a row is pending exactly if it has another version.
+ * Records that the server has accepted these versions. Afterwards a row is pending exactly if it has a later version.
  * @param {{ id: string, updatedAt: number, writeId: string }[]} versions
  */
 export async function acknowledgeVersions(transaction, type, versions) {
   if (versions.length === 0) return;
-  const hasOtherVersion = '(updatedAt, writeId) <> (value ->> 1, value ->> 2)';
+  const hasLaterVersion = '(updatedAt, writeId) > (value ->> 1, value ->> 2)';
   await transaction.run(
     `UPDATE ${TABLE_NAMES[type]} AS record SET
-       isPending = ${hasOtherVersion},
-       rejectionMessage = iif(${hasOtherVersion}, rejectionMessage, NULL),
+       isPending = ${hasLaterVersion},
+       rejectionMessage = iif(${hasLaterVersion}, rejectionMessage, NULL),
        acknowledgedUpdatedAt = value ->> 1,
        isSeen = 1
      FROM json_each(?) WHERE record.id = value ->> 0`,
