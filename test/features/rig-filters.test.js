@@ -65,8 +65,8 @@ test('a condition filter shows catches per session in the matching sessions, the
   await chooseFilters('Stained', 'Dusk', 'Catch rate');
 
   await waitForCards(['River shad', 'Spoon']);
-  expect(getCard('Spoon')).toHaveTextContent(/3\.0 per session.*1 matching session/);
-  expect(getCard('River shad')).toHaveTextContent(/1\.0 per session.*2 matching sessions/);
+  expect(getCard('Spoon')).toHaveTextContent(/3\.0 catches per session.*1 matching session/);
+  expect(getCard('River shad')).toHaveTextContent(/1\.0 catches per session.*2 matching sessions/);
   expect(screen.getByText(CAPTION)).toBeOnTheScreen();
 });
 

@@ -1,17 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { createThemedStyles } from '../../../context/ThemeContext';
-
-/** From this font scale on, four labels no longer fit in one line. */
-const TWO_COLUMN_FONT_SCALE = 1.15;
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
 
 /**
- * Four figures side by side, each above its label. Large text puts them in two lines.
+ * Four figures side by side, each above its label. A narrow layout puts them in two lines.
  * @param {{ figures: { label: string, value: string, spokenLabel?: string }[], variant: string, color?: string }} props
  */
 export function FigureRow({ figures, variant, color }) {
   const styles = useStyles();
-  const width = useWindowDimensions().fontScale < TWO_COLUMN_FONT_SCALE ? '25%' : '50%';
+  const width = useIsNarrowLayout() ? '50%' : '25%';
 
   return (
     <View style={styles.row}>

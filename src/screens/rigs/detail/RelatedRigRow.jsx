@@ -6,7 +6,8 @@ import { RigCover } from '../../../components/RigCover';
 import { createThemedStyles } from '../../../context/ThemeContext';
 import { UPGRADE_REASONS } from '../../../domain/plan';
 import { usePlanGate } from '../../../hooks/usePlanGate';
-import { describeResultItems, listResultItems, RigResultsLine } from '../RigResultsLine';
+import { createRowLabel, listResultItems } from '../resultItems';
+import { RigResultsLine } from '../RigResultsLine';
 
 const COVER_WIDTH = 48;
 const COVER_HEIGHT = 64;
@@ -33,7 +34,7 @@ export function RelatedRigRow({ item: { rig, photo, totals }, title, changesText
     <View style={styles.row}>
       <Pressable
         role="button"
-        aria-label={[title, changesText, describeResultItems(resultItems)].join(', ')}
+        aria-label={createRowLabel([title, changesText], resultItems)}
         onPress={() => navigation.push('RigDetail', { rigId: rig.id })}
         style={({ pressed }) => [styles.link, pressed && styles.pressed]}
       >

@@ -6,39 +6,42 @@ import { Card } from '../../../components/Card';
 import { RigCover } from '../../../components/RigCover';
 import { Tag } from '../../../components/Tag';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { formatRigName, formatSpeciesAndStyle } from '../../../domain/rigs';
+import { formatSpeciesAndStyle } from '../../../domain/rigs';
 import { IconText } from '../IconText';
-import { describeResultItems, listResultItems, RigResultsLine } from '../RigResultsLine';
+import { useIsNarrowLayout } from '../useIsNarrowLayout';
+import { createRowLabel, listResultItems } from '../resultItems';
+import { RigResultsLine } from '../RigResultsLine';
 
 const COVER_WIDTH = 96;
+const NARROW_COVER_WIDTH = 64;
 const COVER_HEIGHT = 112;
 const MAX_TAG_COUNT = 3;
 
 /**
  * One rig in the Rigs list. It opens Rig Detail.
- * @param {object} props `rig`, `photo` and `totals` are an item of rigList.listRigs
- * @param {boolean} props.hasCatchRate also shows catches per session
- * @param {boolean} props.hasConditions totals cover only the sessions that match a condition filter
+ * @param {object} props an item of rigList.listRigs, with `hasCatchRate` and `hasConditions` of listResultItems
  */
 export const RigCard = memo(function RigCard({ rig, photo, totals, hasCatchRate, hasConditions }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const coverWidth = useIsNarrowLayout() ? NARROW_COVER_WIDTH : COVER_WIDTH;
+  const variantText = rig.variantName && `Variant of ${rig.name}`;
+  const title = rig.variantName ?? rig.name;
   const speciesAndStyle = formatSpeciesAndStyle(rig);
   const shownTags = rig.tags.slice(0, MAX_TAG_COUNT);
+  const hiddenTagsText = rig.tags.length > MAX_TAG_COUNT ? `+${rig.tags.length - MAX_TAG_COUNT}` : null;
   const resultItems = listResultItems({ totals, hasCatchRate, hasConditions });
 
   return (
     <Card
-      aria-label={[formatRigName(rig), speciesAndStyle, ...shownTags, describeResultItems(resultItems)]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={createRowLabel([variantText, title, speciesAndStyle, ...shownTags, hiddenTagsText], resultItems)}
       onPress={() => navigation.navigate('RigDetail', { rigId: rig.id })}
       style={styles.card}
     >
-      <RigCover rig={rig} photo={photo} width={COVER_WIDTH} height={COVER_HEIGHT} />
+      <RigCover rig={rig} photo={photo} width={coverWidth} height={COVER_HEIGHT} />
       <View style={styles.texts}>
         <View>
-          {rig.variantName && (
+          {variantText && (
             <IconText
               icon="git-branch-outline"
               iconColor="primary"
@@ -46,11 +49,11 @@ export const RigCard = memo(function RigCard({ rig, photo, totals, hasCatchRate,
               color="primary"
               numberOfLines={2}
             >
-              {`Variant of ${rig.name}`}
+              {variantText}
             </IconText>
           )}
           <AppText variant="heading" numberOfLines={2}>
-            {rig.variantName ?? rig.name}
+            {title}
           </AppText>
           {speciesAndStyle ? (
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
@@ -63,7 +66,7 @@ export const RigCard = memo(function RigCard({ rig, photo, totals, hasCatchRate,
             {shownTags.map((tag, index) => (
               <Tag key={index} label={tag} />
             ))}
-            {rig.tags.length > MAX_TAG_COUNT && <Tag tone="neutral" label={`+${rig.tags.length - MAX_TAG_COUNT}`} />}
+            {hiddenTagsText && <Tag tone="neutral" label={hiddenTagsText} />}
           </View>
         )}
         <RigResultsLine items={resultItems} />

@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Divider } from '../../../components/Divider';
 import { Notice } from '../../../components/Notice';
+import { createThemedStyles } from '../../../context/ThemeContext';
 import { STYLE_LABELS } from '../../../domain/labels';
 import { UPGRADE_REASONS } from '../../../domain/plan';
 import { RIG_SORT_LABELS } from '../../../domain/rigFilters';
@@ -15,6 +17,7 @@ import { useRigSort } from './useRigSort';
 
 /** The sheet with every filter. A choice applies at once. `RigList` documents `options` and `filterState`. */
 export function RigFilterSheet({ isVisible, options, filterState, onClose }) {
+  const styles = useStyles();
   const isPremium = useIsPremium();
   const { checkFeature } = usePlanGate();
   const { sort, setSort } = useRigSort();
@@ -31,13 +34,20 @@ export function RigFilterSheet({ isVisible, options, filterState, onClose }) {
       title="Find what worked"
       onClose={onClose}
       footer={
-        <>
-          <Divider />
+        <View style={styles.footer}>
+          <Button
+            title="Clear"
+            aria-label="Clear filters"
+            variant="secondary"
+            isDisabled={matchCount === null}
+            onPress={clearFilters}
+          />
           <Button
             title={matchCount === 0 ? 'No rigs match' : `Show ${formatCount(matchCount ?? options.rigCount, 'rig')}`}
             onPress={onClose}
+            style={styles.mainButton}
           />
-        </>
+        </View>
       }
     >
       <TextFilterGroup
@@ -73,7 +83,17 @@ export function RigFilterSheet({ isVisible, options, filterState, onClose }) {
       )}
       <Divider />
       <ChipGroup label="Sort by" labels={RIG_SORT_LABELS} value={sort} onChange={setSort} />
-      <Button title="Clear filters" variant="text" isDisabled={matchCount === null} onPress={clearFilters} />
     </BottomSheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  mainButton: { flex: 1 },
+}));
