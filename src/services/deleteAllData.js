@@ -1,4 +1,4 @@
-import { UserFacingError } from '../domain/errors';
+import { describeError, UserFacingError } from '../domain/errors';
 
 /**
  * Signs out of sync, erases the notebook and resets the list filters. The entitlement and the settings stay.
@@ -9,7 +9,7 @@ export async function deleteAllData({ stores, deletion, sync }, { includesCloudC
   if (includesCloudCopy) {
     await sync.deleteCloudAccount().catch((cause) => {
       throw new UserFacingError(
-        'Your cloud copy couldn’t be deleted, so nothing on this phone was erased. Check your connection and that you’re signed in, then try again.',
+        `Your cloud copy couldn’t be deleted, so nothing on this phone was erased. ${describeError(cause)}`,
         { cause },
       );
     });

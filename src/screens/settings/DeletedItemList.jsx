@@ -27,6 +27,7 @@ export function DeletedItemList() {
       renderItem={({ item }) => <DeletedItemCard item={item} />}
       ListHeaderComponent={<Notice message={`${RETENTION_MESSAGE} A rig comes back with its sessions and photos.`} />}
       contentContainerStyle={padding}
+      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={query.loadNextPage}
     />
   );

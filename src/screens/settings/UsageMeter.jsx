@@ -13,13 +13,11 @@ export function UsageMeter({ label, count, limit }) {
   const styles = useStyles();
   return (
     <View style={styles.meter}>
-      <View style={styles.texts}>
+      <View>
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="label" weight="semiBold">
-          {`${count === undefined ? NO_FIGURE : formatInteger(count)} of ${limit}`}
-        </AppText>
+        <AppText variant="heading">{`${count === undefined ? NO_FIGURE : formatInteger(count)} of ${limit}`}</AppText>
       </View>
       <ProgressBar label={`${label} used`} value={count ?? 0} max={limit} color={count >= limit ? 'star' : 'primary'} />
     </View>
@@ -27,6 +25,5 @@ export function UsageMeter({ label, count, limit }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  meter: { flex: 1, justifyContent: 'space-between', gap: 6 },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.xs },
+  meter: { flex: 1, justifyContent: 'space-between', gap: spacing.sm },
 }));

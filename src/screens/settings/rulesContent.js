@@ -4,7 +4,7 @@ export const RULES_REMINDER =
 
 /** What to check, for the first launch. */
 export const RULE_TOPICS = [
-  { icon: 'fish', title: 'Fishing and conservation', message: 'Licenses, seasons, tackle and catch limits' },
+  { icon: 'fish', title: 'Fishing and conservation', message: 'Licenses, seasons and catch limits' },
   { icon: 'trail-sign', title: 'Access', message: 'Permits, private land and closed waters' },
   { icon: 'help-buoy', title: 'Boating and safety', message: 'Life jackets, weather and navigation' },
 ];

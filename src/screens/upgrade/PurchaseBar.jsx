@@ -1,25 +1,19 @@
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { formatPeriod } from '../../domain/entitlement';
 
 /**
- * The price, the outcome of the last store action, and the purchase button.
+ * The price and the purchase button.
  * @param {{ upgrade: ReturnType<import('./useUpgrade').useUpgrade> }} props
  */
 export function PurchaseBar({ upgrade }) {
-  const { product, isLoadingProduct, notice, runningActionName, runAction, reloadProduct } = upgrade;
-  const header = (
-    <>
-      {notice && <Notice {...notice} />}
-      {product && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          <AppText variant="heading">{`${product.price} per ${formatPeriod(product.period)}`}</AppText>
-          {' · Cancel anytime'}
-        </AppText>
-      )}
-    </>
+  const { product, isLoadingProduct, runningActionName, runAction, reloadProduct } = upgrade;
+  const header = product && (
+    <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="heading">{`${product.price} per ${formatPeriod(product.period)}`}</AppText>
+      {' · Cancel anytime'}
+    </AppText>
   );
 
   return (

@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToast } from '../../components/ToastProvider';
@@ -35,6 +37,12 @@ export function UpgradeScreen({ navigation, route }) {
   });
   const headline = isPremium ? ACTIVE_HEADLINE : (HEADLINES_BY_REASON[route.params?.reason] ?? DEFAULT_HEADLINE);
   const openDocument = (documentId) => navigation.navigate('Legal', { documentId });
+  const notice = isPremium ? null : upgrade.notice;
+  const scrollRef = useRef(null);
+
+  useEffect(() => {
+    if (notice) scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [notice]);
 
   const footer = isPremium ? (
     <BottomBar>
@@ -46,7 +54,8 @@ export function UpgradeScreen({ navigation, route }) {
 
   return (
     <Screen title="Retie Premium" onClose={navigation.goBack} footer={footer}>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
+        {notice && <Notice {...notice} />}
         <PremiumBanner {...headline} />
         <FeatureList items={PREMIUM_FEATURES} />
         {upgrade.product && (

@@ -12,7 +12,7 @@ const TERMS = {
     },
     {
       heading: 'Premium',
-      text: 'The price and the period are shown before you subscribe. Your App Store or Google Play account is charged when you confirm, and again each period. To stop the renewal, cancel in the store at least 24 hours before the period ends. Premium then lasts until the end of the period you paid for. Refunds follow the store’s policy. Removing the app or deleting your data does not cancel the subscription.',
+      text: 'The price and the period are shown before you subscribe. Your store account is charged when you confirm, and again each period. To stop the renewal, cancel in the store at least 24 hours before the period ends. Premium then lasts until the end of the period you paid for. Refunds follow the store’s policy. Removing the app or deleting your data does not cancel the subscription.',
     },
     {
       heading: 'When Premium ends',
@@ -48,11 +48,11 @@ const PRIVACY = {
     },
     {
       heading: 'Purchases',
-      text: 'Apple or Google handles the payment. Retie asks the store whether you have a subscription and receives a receipt, never your payment details.',
+      text: 'The store that you installed Retie from handles the payment. Retie asks the store whether you have a subscription and receives a receipt, never your payment details.',
     },
     {
       heading: 'If you turn on sync',
-      text: 'The sync server stores your email address, your rigs, sessions and photos, and the store’s identifier and status of your subscription, which it checks with Apple or Google. Your email address is used to send sign-in codes, and your IP address to limit abuse. Transfers are encrypted. The cloud copy is not end-to-end encrypted, and no other account can read it.',
+      text: 'The sync server stores your email address, your rigs, sessions and photos, and the store’s identifier and status of your subscription, which it checks with the store. Your email address is used to send sign-in codes, and your IP address to limit abuse. Transfers are encrypted. The cloud copy is not end-to-end encrypted, and no other account can read it.',
     },
     {
       heading: 'Exports and backups',
