@@ -27,13 +27,15 @@ function findSignInCode(text) {
 }
 
 /**
- * Returns the code field's `{ digits, error }` after an edit. A pasted code replaces what was typed before it.
+ * Returns the code field's `{ digits, error }` after an edit. A pasted code replaces the previous digits, and so does
+ * a digit typed into a full field.
  * @param {string} previousDigits
  * @param {string} text the field's text after the edit
  */
 export function parseCodeEdit(previousDigits, text) {
   const addedText = text.startsWith(previousDigits) ? text.slice(previousDigits.length) : text;
-  const digits = findSignInCode(addedText) ?? cleanPastedText(text).replace(/[\s-]/g, '');
+  const keptText = previousDigits.length === SIGN_IN_CODE_LENGTH ? addedText : text;
+  const digits = findSignInCode(addedText) ?? cleanPastedText(keptText).replace(/[\s-]/g, '');
   const isValid = /^\d*$/.test(digits) && digits.length <= SIGN_IN_CODE_LENGTH;
   return isValid ? { digits, error: null } : { digits: previousDigits, error: INVALID_EDIT_MESSAGE };
 }

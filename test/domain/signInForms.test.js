@@ -44,6 +44,8 @@ test.each([
   ['012', '012 ', '012'],
   ['012', '012345', '012345'],
   ['0', '0012345', '012345'],
+  ['999999', '99999', '99999'],
+  ['999999', '9999990', '0'],
   ['999999', '999999012 345', '012345'],
 ])('parseCodeEdit turns %j, edited to %j, into %j', (previousDigits, text, digits) => {
   expect(parseCodeEdit(previousDigits, text)).toEqual({ digits, error: null });

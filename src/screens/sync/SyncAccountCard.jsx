@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
-import { Card } from '../../components/Card';
 import { useDialog } from '../../components/DialogProvider';
-import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
+import { RowGroup } from '../settings/RowGroup';
 import { formatChangeCount } from './describeSyncStatus';
 
 const CANCEL_ACTION = { label: 'Cancel', value: false };
@@ -68,11 +67,9 @@ export function SyncAccountCard({ email, unsyncedCount }) {
   }
 
   return (
-    <Card isPadded={false}>
-      <ListRow icon="person-circle-outline" title="Cloud account" subtitle={email} />
-      <Divider />
+    <RowGroup title="Cloud account">
+      <ListRow icon="person-circle-outline" title="Email address" subtitle={email} />
       <ListRow icon="log-out-outline" title="Sign out" isDisabled={deletion.isPending} onPress={confirmSignOut} />
-      <Divider />
       <ListRow
         icon="trash-outline"
         title="Delete cloud account"
@@ -81,6 +78,6 @@ export function SyncAccountCard({ email, unsyncedCount }) {
         trailing={deletion.isPending && <ActivityIndicator aria-hidden color={colors.danger} />}
         onPress={confirmDeletion}
       />
-    </Card>
+    </RowGroup>
   );
 }

@@ -64,7 +64,7 @@ export function SyncCodeScreen({ navigation, route }) {
     >
       <FormContent>
         <SyncHeading icon="mail-unread-outline" title="Check your email">
-          We sent a code to <AppText weight="semiBold">{email}</AppText>. Not there? Look in spam.
+          We sent a code to <AppText weight="semiBold">{email}</AppText>. If it doesn’t arrive, look in spam.
         </SyncHeading>
         <Card>
           <CodeField {...field} onChangeText={handleChangeText} />

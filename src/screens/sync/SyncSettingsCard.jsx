@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { Icon } from '../../components/Icon';
 import { useIsPremium } from '../../hooks/useStores';
+import { RowGroup } from '../settings/RowGroup';
 import { formatChangeCount } from './describeSyncStatus';
 import { useSyncStatus } from './useSyncStatus';
 import { useSyncToggle } from './useSyncToggle';
@@ -20,16 +19,15 @@ export function SyncSettingsCard() {
   ];
 
   return (
-    <Card isPadded={false}>
+    <RowGroup title="Sync">
       <ListRow
-        icon="phone-portrait-outline"
+        icon="sync-outline"
         title="Cloud sync"
         subtitle={email ?? (isPremium ? 'One notebook on all your phones' : 'Part of Premium')}
         isLocked={!isPremium && !enabled}
         switchValue={enabled}
         onSwitchChange={setSyncEnabled}
       />
-      <Divider />
       <ListRow
         leading={<Icon name={description.icon} size={22} color={description.color} />}
         title={description.title}
@@ -37,6 +35,6 @@ export function SyncSettingsCard() {
         hasChevron
         onPress={() => navigation.navigate('Sync')}
       />
-    </Card>
+    </RowGroup>
   );
 }
