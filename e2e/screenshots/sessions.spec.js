@@ -36,11 +36,15 @@ test('session log', async ({ page }) => {
   await expect(page.getByText('Misses cannot exceed bites.')).toBeInViewport();
   await captureScreen(page, 'session-log-errors');
   await captureScreen(page, 'session-log-long-notes', { scrollTo: getHeading(page, 'Time fished') });
+});
 
+test('session drafts at the free limit', async ({ page }) => {
+  const { rigs } = await openApp(page, { sample: { rigCount: 3, sessionCount: 10 } });
+  await openScreen(page, 'SessionLog', { rigId: rigs[0].id });
+  await getButton(page, 'Increase catches').click();
   await getButton(page, 'Close').click();
   await captureScreen(page, 'session-log-leave');
   await getButton(page, 'Keep as draft').click();
-  await page.evaluate(() => globalThis.retieDev.loadSampleNotebook({ rigCount: 1, sessionCount: 1, seed: 2 }));
   await openSessionsTab(page);
   await expect(getButton(page, 'Continue session')).toBeVisible();
   await captureScreen(page, 'sessions-draft');
@@ -55,7 +59,7 @@ test('sessions tab and session detail', async ({ page }) => {
   await expect(page.getByText('No sessions yet')).toBeVisible();
   await captureScreen(page, 'sessions-empty');
 
-  const { rigs, sessions } = await page.evaluate(() => globalThis.retieDev.loadSampleNotebook({ sessionCount: 60 }));
+  const { sessions } = await page.evaluate(() => globalThis.retieDev.loadSampleNotebook({ sessionCount: 60 }));
   await expect(getHeading(page, 'Last 12 months')).toBeVisible();
   await captureScreen(page, 'sessions-filled');
 
@@ -68,8 +72,12 @@ test('sessions tab and session detail', async ({ page }) => {
   await captureScreen(page, 'session-detail');
   await getButton(page, 'Delete session').click();
   await captureScreen(page, 'session-detail-delete');
-  await getButton(page, 'Cancel').click();
+});
 
+test('sessions with the longest text, without results and in error', async ({ page }) => {
+  const { rigs, sessions } = await openApp(page, { isPremium: true, sample: { sessionCount: 60 } });
+  await openSessionsTab(page);
+  await openScreen(page, 'SessionDetail', { sessionId: sessions[0].id });
   const longRig = { ...rigs[0], name: LONG_NAME };
   const longSession = { ...sessions[0], rigId: longRig.id, startedAt: Date.now(), notes: LONG_NOTES.slice(0, 1000) };
   await page.evaluate(

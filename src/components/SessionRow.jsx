@@ -6,7 +6,6 @@ import { formatRigName } from '../domain/rigs';
 import { formatLocalDate, getLocalTime } from '../domain/sessionTime';
 import { formatCount, formatInteger } from '../domain/text';
 import { useLocalTimeFormat } from '../hooks/useLocalTimeFormat';
-import { useDepthUnit } from '../hooks/useStores';
 import { AppText } from './AppText';
 import { Tag } from './Tag';
 
@@ -19,30 +18,35 @@ import { Tag } from './Tag';
  */
 export function SessionRow({ session, rig, onPress, style }) {
   const styles = useStyles();
-  const depthUnit = useDepthUnit();
-  const { formatDay, formatClockTime, formatDayAndTime } = useLocalTimeFormat();
+  const { formatDay, formatClockTime } = useLocalTimeFormat();
   const localTime = getLocalTime(session);
-  const rigName = rig && formatRigName(rig);
-  const summary = summarizeConditions(session.conditions, depthUnit) || formatCount(session.bites, 'bite');
+  const monthAndTime = `${formatLocalDate(localTime, 'MMM yyyy')} · ${formatClockTime(localTime)}`;
+  const title = rig ? formatRigName(rig) : monthAndTime;
+  // With the depth, most summaries would need a second line.
+  const summary = summarizeConditions({ ...session.conditions, depthM: null }) || formatCount(session.bites, 'bite');
   const catchText = formatCount(session.catches, 'catch', 'catches');
   const isToday = formatDay(localTime) === 'Today';
+  const weekday = isToday ? 'Today' : formatLocalDate(localTime, 'EEE');
+  const dayOfMonth = formatLocalDate(localTime, 'd');
 
   return (
     <Pressable
       role="button"
-      aria-label={[rigName, formatDayAndTime(localTime), catchText, summary].filter(Boolean).join(', ')}
+      aria-label={[`${weekday} ${dayOfMonth}`, title, summary, catchText, rig && monthAndTime]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={({ pressed }) => [styles.row, style, pressed && styles.pressed]}
     >
       <View style={styles.date}>
         <AppText variant="overline" color={isToday ? 'primary' : 'textSecondary'}>
-          {isToday ? 'Today' : formatLocalDate(localTime, 'EEE')}
+          {weekday}
         </AppText>
-        <AppText variant="title">{formatLocalDate(localTime, 'd')}</AppText>
+        <AppText variant="title">{dayOfMonth}</AppText>
       </View>
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {rigName ?? `${formatLocalDate(localTime, 'MMM yyyy')} · ${formatClockTime(localTime)}`}
+          {title}
         </AppText>
         <AppText variant="small" color="textSecondary" numberOfLines={2}>
           {summary}

@@ -73,6 +73,15 @@ export function createPatternSections(speciesTotals, groups) {
   return sections.sort(compareSections);
 }
 
+/** Returns the highest mean that statements show, so that their bars can share one scale. */
+export function calculateMaxMean(statements) {
+  return statements.reduce(
+    (maxMean, { sessionCount, catchCount, otherSessionCount, otherCatchCount }) =>
+      Math.max(maxMean, catchCount / sessionCount, otherSessionCount > 0 ? otherCatchCount / otherSessionCount : 0),
+    0,
+  );
+}
+
 /**
  * Returns the sentence of a statement in parts. The parts at odd indexes are the ones to emphasize.
  * @param {Statement} statement

@@ -7,6 +7,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { calculateMaxMean } from '../../domain/patterns';
 import { UPGRADE_REASONS } from '../../domain/plan';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { StatementCard } from './StatementCard';
@@ -33,13 +34,13 @@ export function LockedPatterns() {
           See what has worked for you
         </AppText>
         <AppText color="textSecondary" align="center">
-          Patterns compares your catches by water, wind, depth, time of day and lure color, for each species. The
-          sessions you log now count too.
+          Patterns compares your catches by water, wind, depth, time of day and lure color, for each species. Sessions
+          that you log on the free plan count too.
         </AppText>
       </View>
       <Button title="Unlock Patterns" onPress={() => checkFeature(UPGRADE_REASONS.patterns)} />
       <SectionHeader title="Example, not your data" style={styles.exampleHeader} />
-      <StatementCard statement={EXAMPLE_STATEMENT} species="Pike" />
+      <StatementCard statement={EXAMPLE_STATEMENT} species="Pike" maxMean={calculateMaxMean([EXAMPLE_STATEMENT])} />
       <PatternsCaption />
     </ScrollContent>
   );

@@ -18,17 +18,17 @@ const FACTOR_ICONS = { ...CONDITION_ICONS, lureColor: 'color-palette-outline' };
  * @param {object} props
  * @param {import('../../domain/patterns').Statement} props.statement
  * @param {string | null} props.species
+ * @param {number} props.maxMean The mean that fills a bar.
  * @param {() => void} [props.onPress]
  */
-export function StatementCard({ statement, species, onPress, style }) {
+export function StatementCard({ statement, species, maxMean, onPress, style }) {
   const styles = useStyles();
   const { factor, label, sessionCount, catchCount, otherSessionCount, otherCatchCount } = statement;
   const parts = formatStatementParts(statement, species);
   const hasOtherSessions = otherSessionCount > 0;
-  const maxMean = Math.max(catchCount / sessionCount, hasOtherSessions ? otherCatchCount / otherSessionCount : 0);
 
   return (
-    <Card onPress={onPress} aria-label={onPress && parts.join('')} style={[styles.card, style]}>
+    <Card onPress={onPress} style={[styles.card, style]}>
       <View style={styles.header}>
         <View style={styles.factor}>
           <Icon name={FACTOR_ICONS[factor]} size={16} color="primary" />

@@ -5,7 +5,7 @@ import { PatternsCaption } from '../../components/PatternsCaption';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useContentPadding } from '../../components/useContentPadding';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { NO_SPECIES_LABEL } from '../../domain/patterns';
+import { calculateMaxMean, NO_SPECIES_LABEL } from '../../domain/patterns';
 import { formatCount } from '../../domain/text';
 import { SpeciesChips } from './SpeciesChips';
 import { StatementCard } from './StatementCard';
@@ -13,7 +13,10 @@ import { StatementCard } from './StatementCard';
 /** Statements change their order, and FlashList would otherwise scroll after the first visible one. */
 const SCROLL_ANCHORING = { disabled: true };
 
-const createRows = (section) => [{ section }, ...section.statements.map((statement) => ({ section, statement }))];
+function createRows(section) {
+  const maxMean = calculateMaxMean(section.statements);
+  return [{ section }, ...section.statements.map((statement) => ({ section, statement, maxMean }))];
+}
 
 const getRowKey = ({ section, statement }) => JSON.stringify([section.speciesKey, statement?.factor, statement?.value]);
 
@@ -31,12 +34,13 @@ export function StatementList({ sections, onOpen }) {
     [sections, selectedSection],
   );
 
-  function renderRow({ item: { section, statement } }) {
+  function renderRow({ item: { section, statement, maxMean } }) {
     const { species, sessionCount } = section;
     return statement ? (
       <StatementCard
         statement={statement}
         species={species}
+        maxMean={maxMean}
         onPress={() => onOpen(statement, species)}
         style={styles.row}
       />

@@ -21,7 +21,8 @@ export function NoSessionsState({ rigId, onAdd, onShowAll }) {
 
   return (
     <EmptyState
-      illustration={<FloatIllustration />}
+      icon="calendar-outline"
+      illustration={rigId ? null : <FloatIllustration />}
       title={rigId ? 'No sessions with this rig yet' : 'No sessions yet'}
       message={
         hasRigs

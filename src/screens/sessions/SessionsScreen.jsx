@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -15,10 +16,13 @@ import { SessionList } from './SessionList';
 import { useLiveRig } from './useLiveRig';
 
 const ALL_RIGS_LABEL = 'All rigs';
+/** The share of the window's width that leaves room for the title at its largest text size. */
+const MAX_FILTER_WIDTH_RATIO = 0.4;
 
 /** The Sessions tab: drafts, the last 12 months, and every session by month. */
 export function SessionsScreen({ navigation }) {
   const { sessionList } = useServices();
+  const { width: windowWidth } = useWindowDimensions();
   const [selectedRigId, setSelectedRigId] = useState(null);
   const [openSheet, setOpenSheet] = useState(null);
   const selectedRig = useLiveRig(selectedRigId);
@@ -60,6 +64,7 @@ export function SessionsScreen({ navigation }) {
             aria-label={`Filter by rig, ${filterLabel}`}
             trailingIcon="chevron-down"
             onPress={() => setOpenSheet('filter')}
+            style={{ maxWidth: windowWidth * MAX_FILTER_WIDTH_RATIO }}
           />
         )
       }

@@ -36,7 +36,7 @@ export function ResumedDraftNotice({ form, isNew, onRestart }) {
   return (
     <Notice
       icon="create-outline"
-      message="You are continuing where you left off."
+      message="You are continuing a draft."
       actionLabel="Start over"
       onAction={confirmRestart}
     />

@@ -34,7 +34,7 @@ export function RigField({ form, isNew }) {
     <View>
       <Pressable
         role="button"
-        aria-label={['Change rig', rigName].filter(Boolean).join(', ')}
+        aria-label={[rigName, 'Change rig'].filter(Boolean).join(', ')}
         onPress={() => setIsPickerVisible(true)}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >

@@ -10,8 +10,8 @@ import { TimeOfDayHint } from './TimeOfDayHint';
 export function SessionConditionsCard({ form, isNew, onLayout }) {
   return (
     <Card title="Conditions" trailing={isNew && <PrefillLabel control={form.control} />} onLayout={onLayout}>
-      <ConditionsFields control={form.control} />
       <TimeOfDayHint form={form} />
+      <ConditionsFields control={form.control} />
     </Card>
   );
 }

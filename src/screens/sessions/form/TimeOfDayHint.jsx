@@ -23,7 +23,7 @@ export function TimeOfDayHint({ form }) {
   return (
     <Notice
       icon="bulb-outline"
-      message={`${TIME_OF_DAY_LABELS[timeOfDay]} is selected, but this session starts at ${formatClockTime(localTime)}.`}
+      message={`The time of day says ${TIME_OF_DAY_LABELS[timeOfDay]}, but this session starts at ${formatClockTime(localTime)}.`}
       actionLabel={`Change to ${TIME_OF_DAY_LABELS[suggestion]}`}
       onAction={() => form.setValue('conditions.timeOfDay', suggestion)}
     />
