@@ -34,5 +34,5 @@ export async function saveAndGetRig(app, buttonName = 'Save') {
 /** Sends an event such as "focus" or "submitEditing" to the text field with this label. */
 export async function fireFieldEvent(label, eventName) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent(field, eventName));
+  await act(async () => void fireEvent(field, eventName));
 }
