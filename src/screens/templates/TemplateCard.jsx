@@ -18,13 +18,11 @@ export function TemplateCard({ template, onPress }) {
   const styles = useStyles();
   const isLocked = listLockedTypes(useIsPremium(), template).length > 0;
   const subtitle = formatSpeciesAndStyle(template);
+  const partCountText = formatCount(template.components.length, 'part');
+  const texts = [template.name, subtitle, template.summary, partCountText, isLocked && 'Premium'];
 
   return (
-    <Card
-      aria-label={[template.name, subtitle, isLocked && 'Premium', template.summary].filter(Boolean).join(', ')}
-      style={styles.card}
-      onPress={onPress}
-    >
+    <Card aria-label={texts.filter(Boolean).join(', ')} style={styles.card} onPress={onPress}>
       <RigThumbnail components={template.components} />
       <View style={styles.texts}>
         <AppText variant="heading">{template.name}</AppText>
@@ -33,7 +31,7 @@ export function TemplateCard({ template, onPress }) {
         </AppText>
         <AppText variant="caption">{template.summary}</AppText>
         <View style={styles.tags}>
-          <Tag label={formatCount(template.components.length, 'part')} />
+          <Tag label={partCountText} />
           {isLocked && <Tag label="Premium" icon="lock-closed" tone="neutral" />}
         </View>
       </View>
