@@ -174,7 +174,7 @@ describe('the Backup screen, on the free plan', () => {
     await pressButton('Cancel');
     finishRead(null);
 
-    await waitFor(() => expect(screen.queryByText('Creating your backup')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Creating your backup')).not.toBeOnTheScreen());
     expect(app.device.shares).toEqual([]);
   });
 

@@ -32,7 +32,7 @@ export function RestorePreviewList({ preview, selectedIds, onSelectionChange }) 
 
   const header = (
     <View style={styles.header}>
-      <RestoreSummary preview={preview} selectedItems={items.filter(({ id }) => selectedIds.has(id))} />
+      <RestoreSummary preview={preview} />
       {items.length > 0 && (
         <View>
           <SectionHeader

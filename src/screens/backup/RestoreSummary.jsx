@@ -14,29 +14,29 @@ import { formatLocalDate, getLocalTime } from '../../domain/sessionTime';
 import { formatCount, formatInteger } from '../../domain/text';
 import { useIsPremium } from '../../hooks/useStores';
 
-const TYPE_LABELS = { rig: 'Rigs', session: 'Sessions', photo: 'Photos' };
+const TYPE_LABELS = { rig: 'Rig', session: 'Session', photo: 'Photo' };
 
 /**
  * What a backup holds, and what restoring it changes.
  * @param {object} props
  * @param {import('../../services/backup/restorePreview').RestorePreview} props.preview
- * @param {object[]} props.selectedItems the chosen recoverableItems of preview
  */
-export function RestoreSummary({ preview, selectedItems }) {
+export function RestoreSummary({ preview }) {
   const styles = useStyles();
   const { clock } = useServices().adapters;
   const isPremium = useIsPremium();
-  const { createdAt, counts, addedCounts, updatedCounts, futureDatedCount, usage } = preview;
+  const { createdAt, counts, addedCounts, updatedCounts, futureDatedCount, recoverableItems, usage } = preview;
 
   const localTime = getLocalTime({ startedAt: createdAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(createdAt) });
-  const recoveredCounts = sumRecordCounts(
-    selectedItems.map(({ type, childCounts }) => ({ ...childCounts, [type]: 1 })),
-  );
   const changes = [
     { icon: 'add-circle-outline', title: 'Add', subtitle: formatRecordCounts(addedCounts) },
     { icon: 'sync-outline', title: 'Update to a newer version', subtitle: formatRecordCounts(updatedCounts) },
   ].filter(({ subtitle }) => subtitle);
-  const { rig: rigCount, session: sessionCount } = sumRecordCounts([addedCounts, recoveredCounts]);
+  // Every recoverable item counts, selected or not, so that no notice appears and moves the list during a selection.
+  const { rig: rigCount, session: sessionCount } = sumRecordCounts([
+    addedCounts,
+    ...recoverableItems.map(({ type, childCounts }) => ({ ...childCounts, [type]: 1 })),
+  ]);
 
   return (
     <>
@@ -48,7 +48,7 @@ export function RestoreSummary({ preview, selectedItems }) {
                 {formatInteger(counts[type])}
               </AppText>
               <AppText variant="small" color="textSecondary">
-                {TYPE_LABELS[type]}
+                {counts[type] === 1 ? TYPE_LABELS[type] : `${TYPE_LABELS[type]}s`}
               </AppText>
             </View>
           ))}
@@ -68,7 +68,7 @@ export function RestoreSummary({ preview, selectedItems }) {
         />
       </Card>
       {findRecordRestriction(isPremium, usage, { rigCount, sessionCount }) && (
-        <Notice message="This takes you past the free plan’s limits. Everything is restored and stays editable, but adding more past a limit needs Premium." />
+        <Notice message="This can take you past the free plan’s limits. Everything is restored and stays editable, but adding more past a limit needs Premium." />
       )}
       {futureDatedCount > 0 && (
         <Notice

@@ -1,7 +1,10 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import { assertWithinLimits } from './backupFormat';
 
-/** Streams a ZIP archive to an open file writer, with one entry in memory at a time. */
+/**
+ * Streams a ZIP archive to an open file writer, with one entry in memory at a time. Nothing is compressed: photos make
+ * up most of a backup, and deflating the JSON without a JIT takes longer than all the other work on the records.
+ */
 export function createZipWriter(fileWriter) {
   const pendingChunks = [];
   let totalBytes = 0;
@@ -15,21 +18,19 @@ export function createZipWriter(fileWriter) {
     for (const chunk of pendingChunks.splice(0)) await fileWriter.write(chunk);
   }
 
-  function addEntry(entry, bytes) {
+  function addBytes(path, bytes) {
     totalBytes += bytes.length;
     entryCount += 1;
     assertWithinLimits({ entryBytes: bytes.length, totalBytes, entryCount });
+    const entry = new ZipPassThrough(path);
     zip.add(entry);
     entry.push(bytes, true);
     return flushChunks();
   }
 
   return {
-    addText: (path, text) => addEntry(new ZipDeflate(path, { level: 1 }), new TextEncoder().encode(text)),
-
-    /** Adds bytes that are already compressed, such as a JPEG. */
-    addBytes: (path, bytes) => addEntry(new ZipPassThrough(path), bytes),
-
+    addBytes,
+    addText: (path, text) => addBytes(path, new TextEncoder().encode(text)),
     finish() {
       zip.end();
       return flushChunks();
