@@ -19,8 +19,9 @@ const PLACEHOLDERS = {
  * @param {object} props.style sets the size
  * @param {'cover' | 'contain'} [props.contentFit]
  * @param {boolean} [props.isFullSize] decodes every pixel, for zooming. The default decodes at the size of the view
+ * @param {boolean} [props.isCompact] the placeholder shows only its icon
  */
-export function RigPhoto({ photo, style, contentFit = 'cover', isFullSize = false }) {
+export function RigPhoto({ photo, style, contentFit = 'cover', isFullSize = false, isCompact = false }) {
   const styles = useStyles();
   const { photos } = useServices();
   const { data: uri } = useQuery({
@@ -35,9 +36,11 @@ export function RigPhoto({ photo, style, contentFit = 'cover', isFullSize = fals
       {placeholder && (
         <View style={styles.placeholder}>
           <Icon name={placeholder.icon} size={22} color="textSecondary" />
-          <AppText variant="small" color="textSecondary" align="center" numberOfLines={3}>
-            {placeholder.message}
-          </AppText>
+          {!isCompact && (
+            <AppText variant="small" color="textSecondary" align="center" numberOfLines={3}>
+              {placeholder.message}
+            </AppText>
+          )}
         </View>
       )}
       {uri && !placeholder && (
