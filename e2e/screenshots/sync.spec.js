@@ -94,7 +94,12 @@ test('failures', async ({ page }) => {
   await openSyncApp(page, { isPremium: true });
   await signIn(page, EMAIL);
   await openScreen(page, 'Sync');
-  await setSyncState(page, { status: 'error', lastError: 'The sync server took too long to answer.', pendingCount: 3 });
+  await setSyncState(page, {
+    status: 'error',
+    lastError: 'The sync server took too long to answer.',
+    failureCount: 1,
+    pendingCount: 3,
+  });
   await captureText(page, 'Sync did not finish', 'error');
   api.setFailure('GET /sync/pull', 'unauthorized');
   await page.evaluate(() => globalThis.retieDev.services.sync.syncNow());
@@ -110,7 +115,7 @@ test('failures', async ({ page }) => {
 
   await openScreen(page, 'Sync');
   await page.evaluate(() => globalThis.retieDev.setPremium(false));
-  await captureText(page, 'Your Premium plan has ended', 'paused');
+  await captureText(page, 'Premium is not active', 'paused');
 });
 
 test('rejected records and dialogs', async ({ page }) => {
@@ -136,6 +141,9 @@ test('rejected records and dialogs', async ({ page }) => {
   await captureText(page, 'Sync needs your choice', 'question');
   await setSyncState(page, { question: { type: 'massRemoval', removalCount: 148, recordCount: 212 } });
   await captureText(page, 'Remove 148 entries', 'mass-removal');
+  await pressButton(page, 'Remove them');
+  await captureText(page, 'This cannot be undone', 'confirm-removal');
+  await pressButton(page, 'Go back');
   await setSyncState(page, { status: 'idle', question: null, restoredRigs: [{ id: rigs[0].id, name: LONG_RIG_NAME }] });
   await captureText(page, 'Rig restored', 'rig-restored');
   await setSyncState(page, { restoredRigs: rigs });

@@ -50,6 +50,7 @@ describe('other account', () => {
   test('Replace keeps only the notebook of the account', async () => {
     const { services } = await switchAccount();
     await pressButton('Replace this phone’s notebook');
+    await pressButton('Erase');
     await screen.findByText('Canal float');
     expect(await countRigs(services)).toBe(1);
   });
@@ -64,15 +65,31 @@ describe('other account', () => {
   });
 });
 
-test.each([
-  ['Keep them', 1],
-  ['Remove them', 0],
-])('answering a mass removal with "%s" leaves %i rigs', async (answer, expectedRigCount) => {
-  const { services } = await expireCursor();
-  await screen.findByText('Remove 1 entry from this phone?');
-  await pressButton(answer);
-  await waitFor(() => expect(services.stores.sync.getState().status).toBe('idle'));
-  expect(await countRigs(services)).toBe(expectedRigCount);
+describe('mass removal', () => {
+  const waitUntilIdle = ({ stores }) => waitFor(() => expect(stores.sync.getState().status).toBe('idle'));
+
+  test('Keep them keeps the rig', async () => {
+    const { services } = await expireCursor();
+    await pressButton('Keep them');
+    await waitUntilIdle(services);
+    expect(await countRigs(services)).toBe(1);
+  });
+
+  test('Remove them removes the rig after a confirmation', async () => {
+    const { services } = await expireCursor();
+    await pressButton('Remove them');
+    await pressButton('Erase');
+    await waitUntilIdle(services);
+    expect(await countRigs(services)).toBe(0);
+  });
+
+  test('Go back from the confirmation removes nothing and asks again', async () => {
+    const { services } = await expireCursor();
+    await pressButton('Remove them');
+    await pressButton('Go back');
+    expect(await screen.findByText('Remove 1 entry from this phone?')).toBeOnTheScreen();
+    expect(await countRigs(services)).toBe(1);
+  });
 });
 
 test('a restored rig is named in a notice until it is dismissed', async () => {

@@ -88,7 +88,7 @@ describe('status', () => {
 
   test.each([
     ['internal_error', /server has a problem/],
-    ['no_response', /took too long/],
+    ['no_response', /took too long to answer. Retie will keep trying/],
   ])('a push that fails with %s shows an error and the cause', async (failure, expectedMessage) => {
     const { api, services } = await openSyncScreen();
     api.setFailure('POST /sync/push', failure);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useServices } from '../../context/ServicesContext';
@@ -18,7 +19,11 @@ function describeOtherAccount({ email, pendingCount, rejectedCount }, sync) {
       `This phone last synced with another account, and ${email} has its own notebook.\n\n` +
       `Merging keeps both. Replacing erases this phone’s notebook. ${lossText}`,
     keep: { title: 'Merge both notebooks', answer: () => sync.answerOtherAccount('merge') },
-    remove: { title: 'Replace this phone’s notebook', answer: () => sync.answerOtherAccount('replace') },
+    remove: {
+      title: 'Replace this phone’s notebook',
+      warning: `This cannot be undone. ${lossText}`,
+      answer: () => sync.answerOtherAccount('replace'),
+    },
   };
 }
 
@@ -30,20 +35,26 @@ function describeMassRemoval({ question: { removalCount, recordCount } }, sync) 
       'and photos here. They were probably deleted on another phone over 30 days ago.\n\n' +
       'Keeping them brings them back on all your phones.',
     keep: { title: 'Keep them', answer: () => sync.answerMassRemoval('keep') },
-    remove: { title: 'Remove them', answer: () => sync.answerMassRemoval('remove') },
+    remove: {
+      title: 'Remove them',
+      warning: 'This cannot be undone: the cloud has no copy of them.',
+      answer: () => sync.answerMassRemoval('remove'),
+    },
   };
 }
 
 const DESCRIBERS = { otherAccount: describeOtherAccount, massRemoval: describeMassRemoval };
 
 /**
- * Asks the question on which sync is paused, if there is one.
+ * Asks the question on which sync is paused, if there is one. It can open under a tap that was meant for the screen, so
+ * the answer that erases records takes a confirmation.
  * @param {{ onClose: () => void }} props onClose is also called after an answer
  */
 export function SyncQuestionDialog({ onClose }) {
   const { sync } = useServices();
   const handleError = useErrorHandler();
   const state = useAppStore('sync');
+  const [isConfirming, setIsConfirming] = useState(false);
   if (!state.question) return null;
   const { title, message, keep, remove } = DESCRIBERS[state.question.type](state, sync);
 
@@ -52,6 +63,22 @@ export function SyncQuestionDialog({ onClose }) {
     choice.answer().catch((error) => handleError(error, 'Sync could not continue'));
   }
 
+  if (isConfirming) {
+    return (
+      <Dialog
+        isVisible
+        title="Erase from this phone?"
+        message={remove.warning}
+        onClose={() => setIsConfirming(false)}
+        actions={
+          <>
+            <Button title="Erase" variant="danger" onPress={() => submitChoice(remove)} />
+            <Button title="Go back" variant="secondary" onPress={() => setIsConfirming(false)} />
+          </>
+        }
+      />
+    );
+  }
   return (
     <Dialog
       isVisible
@@ -61,7 +88,7 @@ export function SyncQuestionDialog({ onClose }) {
       actions={
         <>
           <Button title={keep.title} onPress={() => submitChoice(keep)} />
-          <Button title={remove.title} variant="danger" onPress={() => submitChoice(remove)} />
+          <Button title={remove.title} variant="danger" onPress={() => setIsConfirming(true)} />
           <Button title="Decide later" variant="text" onPress={onClose} />
         </>
       }

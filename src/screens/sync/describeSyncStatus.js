@@ -89,7 +89,7 @@ const DESCRIPTIONS = {
   },
   lapsed: {
     title: 'Sync is paused',
-    message: 'Your Premium plan has ended. Your notebook and its cloud copy are kept, and sync resumes when you renew.',
+    message: 'Premium is not active. Your notebook and its cloud copy are kept, and sync resumes when you renew.',
     icon: 'pause-circle-outline',
     color: 'warning',
     action: 'renew',
@@ -129,8 +129,9 @@ function findDescriptionKey({ status, enabled, question, lastSyncAt, pendingCoun
  */
 export function describeSyncStatus(state, isPremium) {
   const description = DESCRIPTIONS[findDescriptionKey(state, isPremium)];
-  const hasCause = state.lastError !== null && state.status !== 'syncing';
-  return hasCause ? { ...description, message: state.lastError } : description;
+  if (state.lastError === null || state.status === 'syncing') return description;
+  const isRetryScheduled = state.failureCount > 0 && state.status !== 'paused';
+  return { ...description, message: state.lastError + (isRetryScheduled ? ' Retie will keep trying.' : '') };
 }
 
 /** Returns `{ label, countText }` of a SyncProgress. */
