@@ -22,26 +22,35 @@ export const PUSH_GROUPS = [
   { type: 'rig', condition: `deletedAt IS NOT NULL AND ${HAS_NO_QUEUED_CHILD}` },
 ];
 
+/** Returns how many of the first records fit in maxByteCount, and 1 if the first alone exceeds it. */
+function countFittingRecords(contentByteCounts, maxByteCount) {
+  let totalByteCount = 0;
+  const overflowIndex = contentByteCounts.findIndex(
+    (byteCount) => (totalByteCount += byteCount + RECORD_OVERHEAD_BYTE_COUNT) > maxByteCount,
+  );
+  return overflowIndex === -1 ? contentByteCounts.length : Math.max(overflowIndex, 1);
+}
+
 /**
  * Returns the queued records of a group that follow afterRowId and fit the limits, and at least one if any follows.
+ * Each query returns one JSON text, which costs far less than transferring a batch column by column.
  * @returns {Promise<{ records: object[], lastRowId: number | null }>} records have the form of the API
  */
 export async function selectQueuedBatch(connection, { type, condition }, { afterRowId, maxRecordCount, maxByteCount }) {
-  const queuedRows = `${TABLE_NAMES[type]} WHERE ${IS_QUEUED} AND ${condition} AND rowid > ?1`;
-  const { lastRowId } = await connection.getFirst(
-    `SELECT max(rowId) AS lastRowId FROM (
-       SELECT rowId, byteCount, sum(byteCount) OVER (ORDER BY rowId ROWS UNBOUNDED PRECEDING) AS totalByteCount
-       FROM (SELECT rowid AS rowId, octet_length(content) + ?2 AS byteCount FROM ${queuedRows} ORDER BY rowid LIMIT ?3)
-     ) WHERE totalByteCount <= max(?4, byteCount)`,
-    [afterRowId, RECORD_OVERHEAD_BYTE_COUNT, maxRecordCount, maxByteCount],
+  const queuedRows = `(SELECT rowid AS rowId, ${RECORD_COLUMNS} FROM ${TABLE_NAMES[type]}
+    WHERE ${IS_QUEUED} AND ${condition} AND rowid > ?1 ORDER BY rowid LIMIT ?2)`;
+  const { byteCountsJson } = await connection.getFirst(
+    `SELECT json_group_array(octet_length(content)) AS byteCountsJson FROM ${queuedRows}`,
+    [afterRowId, maxRecordCount],
   );
-  const { recordsJson } = await connection.getFirst(
-    `SELECT json_group_array(json_object(
-       'type', ?3, 'id', id, 'updatedAt', updatedAt, 'writeId', writeId, 'deletedAt', deletedAt, 'content', json(content)
-     )) AS recordsJson FROM ${queuedRows} AND rowid <= ?2`,
-    [afterRowId, lastRowId, type],
+  const { recordsJson, lastRowId } = await connection.getFirst(
+    `SELECT max(rowId) AS lastRowId, group_concat(format(
+       '{"type":"%s","id":"%s","updatedAt":%d,"writeId":"%s","deletedAt":%s,"content":%s}',
+       ?3, id, updatedAt, writeId, coalesce(deletedAt, 'null'), content
+     )) AS recordsJson FROM ${queuedRows}`,
+    [afterRowId, countFittingRecords(JSON.parse(byteCountsJson), maxByteCount), type],
   );
-  return { records: JSON.parse(recordsJson), lastRowId };
+  return { records: JSON.parse(`[${recordsJson ?? ''}]`), lastRowId };
 }
 
 /**

@@ -85,6 +85,7 @@ export function createDeletionService({ adapters, notebook, photos }) {
       await notebook.transact(deleteAllRows);
       notebook.emitChange('erase');
       await photos.removeUnreferencedFiles();
+      await photos.removeCachedImages();
       await adapters.files.remove(getOutputDirectory(adapters.files));
     },
   };

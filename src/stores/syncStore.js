@@ -18,7 +18,7 @@ import { loadPersistedStore } from './loadPersistedStore';
  * @property {{ id: string, name: string }[]} restoredRigs deleted rigs that came back because another device added a
  *   session or photo to them, until `sync.dismissRestoredRigs()`
  * @property {boolean} isReceiptVerified whether the server has seen this device's receipt since the sign-in
- * @property {number} failureCount consecutive failed syncs, which set the retry delay
+ * @property {number} failureCount consecutive syncs that failed or left changes queued, which set the retry delay
  */
 
 /** @typedef {{ phase: 'pull' | 'push' | 'photos', completedCount: number, totalCount: number | null }} SyncProgress */

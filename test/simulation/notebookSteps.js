@@ -21,14 +21,20 @@ function addWrite(simulation, device, record) {
   return write;
 }
 
+function performRandomAction(simulation, device, records) {
+  const possibleActions = NOTEBOOK_ACTIONS.filter(({ isTarget }) => !isTarget || records.some(isTarget));
+  const { perform, isTarget } = simulation.pickWeighted(possibleActions);
+  const target = isTarget && simulation.random.pickItem(records.filter(isTarget));
+  simulation.log(`  ${device.name} ${perform.name}`);
+  return perform({ simulation, device, services: device.services, records, target });
+}
+
 /** Performs a random action of the angler, by default without interruption. */
 export async function editNotebook(simulation, device, runAction = (task) => task()) {
-  const action = simulation.pickWeighted(NOTEBOOK_ACTIONS);
-  simulation.log(`  ${device.name} ${action.name}`);
-  const records = await observeWrites(device, (storedRecords) =>
-    runAction(() => action.perform(simulation, device, storedRecords)),
+  const writtenRecords = await observeWrites(device, (records) =>
+    runAction(() => performRandomAction(simulation, device, records)),
   );
-  for (const record of records) device.heldWrites.add(addWrite(simulation, device, record));
+  for (const record of writtenRecords) device.heldWrites.add(addWrite(simulation, device, record));
 }
 
 export function killDuringEdit(simulation, device) {

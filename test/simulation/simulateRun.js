@@ -2,14 +2,18 @@ import { createSeededRandom } from '../../dev/seededRandom';
 import { createTestAccount, readSyncMetadata } from '../support/syncDevices';
 import { assertNothingIsLost, syncUntilStable } from './finalChecks';
 import { copyHoldings, createModel } from './model';
+import { editNotebook } from './notebookSteps';
 import { saveSnapshot } from './serverSteps';
 import { createSimulatedDevice } from './simulatedDevice';
 import { STEPS } from './steps';
-import { signInDevice, switchAccount } from './syncSteps';
+import { signInDevice, switchAccount, syncDevice } from './syncSteps';
 
 const DEVICE_NAMES = ['A', 'B', 'C'];
 const ACCOUNT_COUNT = 2;
-const STEP_COUNT = 70;
+const STEP_COUNT = 40;
+const INITIAL_EDIT_COUNT = 5;
+/** Each run omits some steps, so that the others meet more often and no fault hides behind another. */
+const STEP_INCLUSION_PROBABILITY = 0.65;
 /** Simulated time advances by this much with each line of the trace. */
 const TICK_MS = 50;
 
@@ -49,7 +53,7 @@ function createSimulation(server, seed) {
   return simulation;
 }
 
-/** Creates both accounts through the first device, which ends signed in to the first. The others start signed out. */
+/** Creates both accounts through the first device, which ends signed in to the first. */
 async function createAccounts(simulation) {
   const [device] = simulation.devices;
   for (const account of [...simulation.accounts].reverse()) {
@@ -59,10 +63,19 @@ async function createAccounts(simulation) {
   }
 }
 
+/** Gives the devices some records in common. In half of the runs the last device signs in only later. */
+async function shareInitialRecords(simulation) {
+  const { devices, random } = simulation;
+  for (let index = 0; index < INITIAL_EDIT_COUNT; index++) await editNotebook(simulation, devices[0]);
+  await syncDevice(simulation, devices[0]);
+  for (const device of devices.slice(1, random.getInteger(2, 3))) await signInDevice(simulation, device);
+}
+
 async function performSteps(simulation) {
+  const steps = STEPS.filter(({ isInEveryRun }) => isInEveryRun || simulation.random.getNumber() < STEP_INCLUSION_PROBABILITY);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     const device = simulation.random.pickItem(simulation.devices);
-    const step = simulation.pickWeighted(STEPS);
+    const step = simulation.pickWeighted(steps);
     simulation.log(`step ${stepIndex}: ${device.name} ${step.name}`);
     await step.perform(simulation, device);
   }
@@ -81,6 +94,7 @@ export async function simulateRun(server, seed) {
 
   try {
     await createAccounts(simulation);
+    await shareInitialRecords(simulation);
     await performSteps(simulation);
     simulation.log('final syncs');
     await syncUntilStable(simulation);

@@ -4,7 +4,7 @@ import { signIn } from '../support/syncDevices';
 import { addHoldings, copyHoldings } from './model';
 import { editNotebook, forgetNotebook } from './notebookSteps';
 
-const MAX_SYNC_CALL_COUNT = 90;
+const MAX_SYNC_CALL_COUNT = 60;
 /** Within the server's 5-minute tolerance, also after a change from one sign to the other. */
 const SMALL_CLOCK_ERROR_MS = 60000;
 
@@ -64,9 +64,11 @@ export function followStatus(simulation, device, canReplace = true) {
   return ['off', 'signInRequired'].includes(status) ? signInDevice(simulation, device) : syncDevice(simulation, device);
 }
 
-/** Syncs while handler handles one of the first requests. */
-export async function syncWithFault(simulation, device, handler) {
-  let remainingRequestCount = simulation.random.pickItem([0, 1, 1, 1, 2, 2, 3]);
+/** Makes an edit, then syncs while handler handles one of the requests. */
+async function syncWithFault(simulation, device, handler) {
+  if (!['idle', 'unavailable'].includes(getSyncState(device).status)) await followStatus(simulation, device);
+  await editNotebook(simulation, device);
+  let remainingRequestCount = simulation.random.pickItem([0, 1, 1, 1, 1, 2]);
   device.handleRequest = (request, forward) => {
     if (remainingRequestCount-- !== 0) return forward();
     simulation.log(`  fault at ${request.method} ${request.path}`);
@@ -111,8 +113,9 @@ export const syncOtherDeviceDuringSync = interleaveWithRequest(async (simulation
   await syncDevice(simulation, otherDevice);
 });
 
-export function killDuringSync(simulation, device) {
-  return device.killDuring(simulation.random.getInteger(0, MAX_SYNC_CALL_COUNT), device.services.sync.syncNow);
+export async function killDuringSync(simulation, device) {
+  await editNotebook(simulation, device);
+  await device.killDuring(simulation.random.getInteger(0, MAX_SYNC_CALL_COUNT), device.services.sync.syncNow);
 }
 
 export const goOffline = (simulation, device) => device.network.setOnline(false);

@@ -10,13 +10,15 @@ export function createCredentialStorage({ adapters: { secureStorage }, stores })
   return {
     /** @returns {Promise<Credentials | null>} */
     async load() {
+      // The iOS keychain outlives an uninstall, and the store does not: a new installation is signed out.
+      const { email } = stores.sync.getState();
+      if (email === null) return null;
       if (cachedCredentials === undefined) {
         const storedCredentials = JSON.parse(await secureStorage.getItem(STORAGE_KEY));
         // A save or clear during the read is newer than its result.
         if (cachedCredentials === undefined) cachedCredentials = storedCredentials;
       }
-      // The iOS keychain outlives an uninstall, and the store does not: a new installation is signed out.
-      return cachedCredentials?.email === stores.sync.getState().email ? cachedCredentials : null;
+      return cachedCredentials?.email === email ? cachedCredentials : null;
     },
 
     /** @param {Credentials} credentials */

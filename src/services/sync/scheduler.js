@@ -32,7 +32,7 @@ export function createScheduler(dependencies) {
   }
 
   function scheduleRetry(retryAfterMs = 0) {
-    const failureCount = Math.max(stores.sync.getState().failureCount, 1);
+    const { failureCount } = stores.sync.getState();
     const delayMs = Math.max(calculateRetryDelayMs(failureCount, adapters.getRandomNumber()), retryAfterMs);
     isRateLimited = retryAfterMs > 0;
     retryTimer = setTimeout(queue.requestRun, delayMs);

@@ -25,18 +25,18 @@ async function findBlockingStatus({ adapters, stores, notebook }, credentials) {
   return (await adapters.network.isOnline()) ? null : 'unavailable';
 }
 
-async function describeResult({ adapters, notebook }, { question, isComplete }, token) {
+const getNextFailureCount = (stores) => stores.sync.getState().failureCount + 1;
+
+async function describeResult({ adapters, stores, notebook }, { question, isComplete }, token) {
   if (question) return { state: { status: 'paused', question, failureCount: 0 } };
   if (!isComplete) return { state: { status: 'syncing', failureCount: 0 }, token };
 
   const hasSkippedRecords = await notebook.read((connection) => selectSyncMetadata(connection, 'skippingAppVersion'));
   const status = hasSkippedRecords ? { status: 'error', lastError: SKIPPED_RECORDS_MESSAGE } : { status: 'idle' };
-  const { pendingCount } = await notebook.read(countUnsyncedRecords);
-  return {
-    state: { ...status, lastSyncAt: adapters.clock.now(), failureCount: 0 },
-    token,
-    shouldRetry: pendingCount > 0,
-  };
+  // A record can still be queued: it was saved during the push, or its restamped version was rejected too.
+  const shouldRetry = (await notebook.read(countUnsyncedRecords)).pendingCount > 0;
+  const failureCount = shouldRetry ? getNextFailureCount(stores) : 0;
+  return { state: { ...status, lastSyncAt: adapters.clock.now(), failureCount }, token, shouldRetry };
 }
 
 async function describeFailure({ stores, credentialStorage }, error, token) {
@@ -49,9 +49,8 @@ async function describeFailure({ stores, credentialStorage }, error, token) {
 
   if (!(error instanceof ApiError)) console.warn(`Sync failed: ${error.message}`);
   const isUnreachable = hasStatus(error, null) && !error.isTimeout;
-  const failureCount = stores.sync.getState().failureCount + 1;
   return {
-    state: { status: isUnreachable ? 'unavailable' : 'error', lastError, failureCount },
+    state: { status: isUnreachable ? 'unavailable' : 'error', lastError, failureCount: getNextFailureCount(stores) },
     token,
     shouldRetry: true,
     retryAfterMs: error.retryAfterMs,
