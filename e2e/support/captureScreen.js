@@ -7,15 +7,30 @@ const VIEWPORTS = [
 const COLOR_SCHEMES = ['dark', 'light'];
 const LAYOUT_DELAY_MS = 300;
 
-async function findSeriousViolations(page) {
-  if (!(await page.evaluate(() => 'axe' in globalThis)))
-    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+/** Runs in the page. */
+async function listSeriousViolations() {
+  // axe compares a name with the visible words only, so a row that its list cuts off fails whatever its name is.
+  function isClipped(element) {
+    const { top, bottom } = element.getBoundingClientRect();
+    for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+      const bounds = ancestor.getBoundingClientRect();
+      if (getComputedStyle(ancestor).overflowY === 'auto' && (top < bounds.top || bottom > bounds.bottom)) return true;
+    }
+    return false;
+  }
+
+  const { violations } = await globalThis.axe.run({ resultTypes: ['violations'], elementRef: true });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-    );
+    .flatMap(({ id, nodes }) => nodes.map((node) => ({ id, ...node })))
+    .filter(({ id, element }) => !(id === 'label-content-name-mismatch' && isClipped(element)))
+    .map(({ id, html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`);
+}
+
+async function findSeriousViolations(page) {
+  const hasAxe = await page.evaluate(() => 'axe' in globalThis);
+  if (!hasAxe) await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  return page.evaluate(listSeriousViolations);
 }
 
 /**
@@ -35,4 +50,5 @@ export async function captureScreen(page, name, { scrollTo } = {}) {
         expect.soft(await findSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
     }
   }
+  await expect(page.getByText('Retie ran into a problem'), `${name} shows the crash screen`).toHaveCount(0);
 }
