@@ -1,4 +1,4 @@
-import { createDropperPart, createPart, createSlidingPart } from './templateParts';
+import { createPart, createSlidingPart } from './templateParts';
 
 /** The templates of the styles spin, jig and troll. */
 export const LURE_TEMPLATES = [
@@ -58,8 +58,8 @@ export const LURE_TEMPLATES = [
       createPart('knot', 'Double uni'),
       createPart('leader', 'Fluorocarbon leader', { size: '8 lb', lengthText: '8 ft' }),
       createPart('knot', 'Palomar, with a long tag end'),
-      createDropperPart('hook', 'Drop-shot hook, point up', { size: '#1' }),
-      createDropperPart('lure', 'Finesse worm, hooked through the nose', { size: '4 in', color: 'Purple' }),
+      createPart('hook', 'Drop-shot hook, point up', { size: '#1' }),
+      createPart('lure', 'Finesse worm, hooked through the nose', { size: '4 in', color: 'Purple' }),
       createPart('leader', 'Tag end of the leader', { lengthText: '14 in' }),
       createPart('weight', 'Drop-shot weight', { size: '1/4 oz' }),
     ],
