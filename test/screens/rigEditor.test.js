@@ -145,6 +145,16 @@ describe('components', () => {
     expect(getDescriptions(await saveAndGetRig(app))).toEqual(['Octopus', 'Trace']);
   });
 
+  test('an edit from Order on the line shows in its diagram', async () => {
+    await openSavedRigEditor({ components: [HOOK] });
+    await pressButton(/^Order on the line/);
+    await pressByRole('radio', /^1 of 1/);
+    await pressButton('Edit');
+    await enterText('Description', 'Circle');
+    await pressButton('Done');
+    expect(await screen.findByText('Circle')).toBeOnTheScreen();
+  });
+
   test('Undo puts a removed component back at its index', async () => {
     const app = await openSavedRigEditor({ components: [LEADER, HOOK] });
     await pressButton('Trace');

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
@@ -16,6 +17,7 @@ export function ComponentSummary({ control, name, isExpanded, onPress }) {
   const styles = useStyles();
   const component = useWatch({ control, name });
   const { type, description, size, color, material, lengthText } = component;
+  const glyph = useMemo(() => <ComponentGlyph component={{ type, description, color }} />, [type, description, color]);
   const hasDescription = !isExpanded && description !== '';
   const details = [hasDescription && formatComponentKind(component), lengthText, size, color, material];
   const detailText = details.filter(Boolean).join(' · ');
@@ -27,7 +29,7 @@ export function ComponentSummary({ control, name, isExpanded, onPress }) {
       onPress={onPress}
       style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
     >
-      <ComponentGlyph component={component} />
+      {glyph}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {hasDescription ? description : COMPONENT_TYPE_LABELS[type]}

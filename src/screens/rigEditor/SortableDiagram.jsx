@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,6 +14,9 @@ import { createDiagramRows, describeComponent } from '../../domain/diagram/rows'
 import { useVisibleRow } from './useVisibleRow';
 
 const getRowId = (row) => row.component.id;
+
+/** Every selection or move creates new row objects. Only a row whose content differs is drawn again. */
+const MemoizedDiagramRow = memo(DiagramRow, (previous, next) => JSON.stringify(previous) === JSON.stringify(next));
 
 /**
  * A scrolling rig diagram. A row is selected by a tap, and dragged by its handle.
@@ -41,7 +45,7 @@ export function SortableDiagram({ components, selectedId, onSelect, onReorder })
           onPress={() => onSelect(getRowId(row))}
           style={({ pressed }) => [styles.selectButton, pressed && styles.pressed]}
         >
-          <DiagramRow row={row} style={styles.diagramRow} />
+          <MemoizedDiagramRow row={row} style={styles.diagramRow} />
         </Pressable>
         <Sortable.Handle>
           <View aria-hidden testID="drag-handle" style={styles.handle}>

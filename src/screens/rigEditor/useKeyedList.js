@@ -17,7 +17,8 @@ export function useKeyedList(form, listName) {
   useEffect(() => hideToast, [hideToast]);
 
   const getItemName = (id) => `${listName}.byId.${id}`;
-  const getItem = (id) => form.getValues(getItemName(id));
+  // A copy, because react-hook-form changes its value objects in place.
+  const getItem = (id) => ({ ...form.getValues(getItemName(id)) });
   const setIds = (nextIds) => form.setValue(idsName, nextIds);
   const moveItem = (id, index) => setIds(moveIdToIndex(form.getValues(idsName), id, index));
 
