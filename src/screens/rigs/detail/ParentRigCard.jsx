@@ -1,5 +1,7 @@
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
 import { summarizeChanges } from '../../../domain/compare';
 import { formatRigName } from '../../../domain/rigs';
 import { useDepthUnit } from '../../../hooks/useStores';
@@ -15,12 +17,20 @@ export function ParentRigCard({ rig, parent }) {
   return (
     <Card title="Original rig">
       {parent ? (
-        <RelatedRigRow
-          item={parent}
-          title={formatRigName(parent.rig)}
-          changesText={`This variant – ${summarizeChanges(parent.rig, rig, depthUnit)}`}
-          compareParameters={{ leftRigId: parent.rig.id, rightRigId: rig.id }}
-        />
+        <>
+          <RelatedRigRow
+            item={parent}
+            title={formatRigName(parent.rig)}
+            compareParameters={{ leftRigId: parent.rig.id, rightRigId: rig.id }}
+          />
+          <Divider />
+          <View accessible>
+            <AppText variant="overline" color="textSecondary">
+              Changed in this variant
+            </AppText>
+            <AppText weight="medium">{summarizeChanges(parent.rig, rig, depthUnit)}</AppText>
+          </View>
+        </>
       ) : (
         <AppText color="textSecondary">
           The original is no longer in your notebook. This variant keeps its own parts, photos and sessions.

@@ -17,7 +17,7 @@ const COVER_HEIGHT = 64;
  * @param {object} props
  * @param {{ rig: object, photo: object | null, totals: object }} props.item
  * @param {string} props.title
- * @param {string} props.changesText
+ * @param {string} [props.changesText]
  * @param {{ leftRigId: string, rightRigId: string }} props.compareParameters
  */
 export function RelatedRigRow({ item: { rig, photo, totals }, title, changesText, compareParameters }) {
@@ -43,9 +43,11 @@ export function RelatedRigRow({ item: { rig, photo, totals }, title, changesText
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-            {changesText}
-          </AppText>
+          {changesText && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+              {changesText}
+            </AppText>
+          )}
           <RigResultsLine items={resultItems} />
         </View>
       </Pressable>
