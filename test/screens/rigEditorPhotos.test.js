@@ -41,6 +41,13 @@ test('the free plan can replace its one photo', async () => {
   expect((await saveAndGetRig(app)).photos).toMatchObject([{ caption: 'New' }]);
 });
 
+test('Save is disabled until the picker has returned its photos', async () => {
+  const app = await openEditorWithPhotos(0);
+  jest.spyOn(app.device.adapters.photoPicker, 'pickFromLibrary').mockReturnValue(new Promise(() => {}));
+  await pressButton('Library');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('an unreadable photo is reported, and the others are added', async () => {
   const app = await openEditorWithPhotos(0);
   await scriptLibrary(app, [createJpegBytes(), new Uint8Array(), createJpegBytes()]);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { findPhotoRestriction } from '../../domain/plan';
 import { getRigDraftKey } from '../../domain/rigForm';
@@ -12,8 +13,10 @@ import { PhotoRow } from './PhotoRow';
 import { useKeyedList } from './useKeyedList';
 import { usePhotoImport } from './usePhotoImport';
 
+const IMPORTING_MESSAGE = 'Adding photos…';
+
 function getHint({ isImporting, isLocked }) {
-  if (isImporting) return 'Adding photos…';
+  if (isImporting) return IMPORTING_MESSAGE;
   return isLocked ? 'More photos come with Premium.' : 'Photos are saved without their location.';
 }
 
@@ -28,6 +31,7 @@ export function PhotosCard({ form, isImporting, onImportingChange }) {
   const photoCount = photoList.ids.length;
   const isLocked = findPhotoRestriction(useIsPremium(), photoCount, 1) !== null;
   const buttonProps = { variant: 'secondary', isDisabled: isImporting, style: styles.button };
+  useAnnouncement(isImporting ? IMPORTING_MESSAGE : null);
 
   return (
     <Card title="Photos" trailingText={photoCount > 0 ? formatCount(photoCount, 'photo') : undefined}>
@@ -48,7 +52,7 @@ export function PhotosCard({ form, isImporting, onImportingChange }) {
           {...buttonProps}
         />
       </View>
-      <AppText variant="small" color="textSecondary" aria-live="polite">
+      <AppText variant="small" color="textSecondary">
         {getHint({ isImporting, isLocked })}
       </AppText>
     </Card>

@@ -56,9 +56,7 @@ export function usePhotoImport({ photoList, draftKey, onImportingChange }) {
   }
 
   async function importPickedPhotos(uris) {
-    onImportingChange(true);
     const failureMessages = await importPhotos(uris);
-    onImportingChange(false);
     await removePickerCopies(uris);
     if (failureMessages.length === 0) return;
     const title = `${formatCount(failureMessages.length, 'photo was', 'photos were')} not added`;
@@ -72,12 +70,16 @@ export function usePhotoImport({ photoList, draftKey, onImportingChange }) {
       return;
     }
     const { pickerMethod, subject } = SOURCES[sourceName];
+    // The picker can take seconds to copy the photos after it has closed. Save must wait for them.
+    onImportingChange(true);
     try {
       const { isDenied, uris } = await adapters.photoPicker[pickerMethod](remainingCount);
       if (!isDenied) await importPickedPhotos(uris);
       else if (await showDialog(createDeniedDialog(subject))) await adapters.openSettings();
     } catch (error) {
       await handleError(error, `Couldn’t open ${subject}`);
+    } finally {
+      onImportingChange(false);
     }
   };
 }
