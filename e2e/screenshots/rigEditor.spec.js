@@ -57,6 +57,7 @@ test('saved rig with Premium', async ({ page }) => {
   const rig = rigs.find(({ name }) => name === 'Fish-finder rig');
   await addPhotos(page, rig.id, ['Low tide at the point', null]);
   await openScreen(page, 'RigEditor', { rigId: rig.id });
+  await expect(getField(page, 'Name')).toBeVisible();
   await captureScreen(page, 'editor-filled', { scrollTo: getHeading(page, 'Tackle') });
   await captureScreen(page, 'editor-photos', { scrollTo: page.getByRole('button', { name: /^Order on the line/ }) });
 
@@ -82,6 +83,7 @@ test('saved rig with Premium', async ({ page }) => {
   await getButton(page, 'Keep as draft').click();
   await page.evaluate((rigId) => globalThis.retieDev.services.deletion.deleteRig(rigId), rig.id);
   await openScreen(page, 'RigEditor', { rigId: rig.id });
+  await expect(page.getByText(/Saving brings it back/)).toBeVisible();
   await captureScreen(page, 'editor-resumed');
 });
 
