@@ -61,7 +61,9 @@ const editCaption = ({ simulation, services, target }) =>
   }));
 
 const removePhoto = ({ services, target }) =>
-  saveRigForm(services, target.content.rigId, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== target.id) }));
+  saveRigForm(services, target.content.rigId, ({ photos }) => ({
+    photos: photos.filter(({ id }) => id !== target.id),
+  }));
 
 function createSession({ simulation, services, target }) {
   const fields = { id: simulation.random.createUuid(), notes: simulation.createMarker(), startedAt: 0 };

@@ -6,6 +6,7 @@ import { copyHoldings } from './model';
 import { NOTEBOOK_ACTIONS } from './notebookActions';
 
 const MAX_SAVE_CALL_COUNT = 20;
+const REPEAT_PROBABILITY = 0.5;
 
 /** Runs task(records), and returns the records that it wrote. */
 async function observeWrites(device, task) {
@@ -17,14 +18,19 @@ async function observeWrites(device, task) {
 
 function addWrite(simulation, device, record) {
   const write = simulation.model.addWrite(device, record);
+  simulation.lastWrittenId = record.id;
   simulation.log(`  write ${write.index}: ${write.isLive ? 'save' : 'delete'} ${write.type} ${write.id}`);
   return write;
 }
 
 function performRandomAction(simulation, device, records) {
-  const possibleActions = NOTEBOOK_ACTIONS.filter(({ isTarget }) => !isTarget || records.some(isTarget));
+  // Conflicts need several writes of one record, so the last written one is often the only candidate.
+  const lastRecords = records.filter(({ id }) => id === simulation.lastWrittenId);
+  const isRepeat = lastRecords.length > 0 && simulation.random.getNumber() < REPEAT_PROBABILITY;
+  const candidates = isRepeat ? lastRecords : records;
+  const possibleActions = NOTEBOOK_ACTIONS.filter(({ isTarget }) => !isTarget || candidates.some(isTarget));
   const { perform, isTarget } = simulation.pickWeighted(possibleActions);
-  const target = isTarget && simulation.random.pickItem(records.filter(isTarget));
+  const target = isTarget && simulation.random.pickItem(candidates.filter(isTarget));
   simulation.log(`  ${device.name} ${perform.name}`);
   return perform({ simulation, device, services: device.services, records, target });
 }

@@ -36,6 +36,7 @@ function createSimulation(server, seed) {
     backups: [],
     delayedRequests: [],
     hasLargeRigs: false,
+    lastWrittenId: null,
 
     /** Returns a text that no other write of this run contains. */
     createMarker: () => `marker ${++markerCount}`,
@@ -72,7 +73,9 @@ async function shareInitialRecords(simulation) {
 }
 
 async function performSteps(simulation) {
-  const steps = STEPS.filter(({ isInEveryRun }) => isInEveryRun || simulation.random.getNumber() < STEP_INCLUSION_PROBABILITY);
+  const steps = STEPS.filter(
+    ({ isInEveryRun }) => isInEveryRun || simulation.random.getNumber() < STEP_INCLUSION_PROBABILITY,
+  );
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     const device = simulation.random.pickItem(simulation.devices);
     const step = simulation.pickWeighted(steps);

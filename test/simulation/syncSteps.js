@@ -17,11 +17,12 @@ async function observeSync(simulation, device, task) {
   const { restoreCount } = account;
   await task();
 
-  const { status, question, lastError } = services.stores.sync.getState();
+  const { status, question, lastError, pendingCount } = services.stores.sync.getState();
   simulation.log(`  ${device.name} status=${status} question=${question?.type}`);
   if (status === 'error') throw new Error(`Sync failed without an injected server error: lastError=${lastError}`);
   if (status !== 'idle' || account.restoreCount !== restoreCount) return;
-  addHoldings(account, deviceHoldings);
+  // With nothing pending, the device also vouches for what was saved during the sync.
+  addHoldings(account, pendingCount === 0 ? device : deviceHoldings);
   // A device downloads only the files of live photos, so it is not counted as a holder of any.
   addHoldings(device, { heldWrites: accountHoldings.heldWrites });
   device.hasClockError = false;

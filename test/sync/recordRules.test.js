@@ -292,13 +292,13 @@ describe('rule 6, invalid record', () => {
     expect(getSyncState(phoneA).rejectedCount).toBe(0);
   });
 
-  test('a tombstone without content deletes the record', async () => {
+  test.each([null, { style: 'tenkara' }])('a tombstone with the content %j deletes the record', async (content) => {
     const { phoneA, phoneB, rig } = await openAccountWithRig(2);
     await phoneA.deletion.deleteRig(rig.id);
     await phoneA.sync.syncNow();
     phoneB.proxy.handleNextRequest('/sync/pull', async (request, forward) => {
       const page = parseJsonBody(await forward());
-      return createJsonResponse(200, { ...page, records: [{ ...page.records[0], content: null }] });
+      return createJsonResponse(200, { ...page, records: [{ ...page.records[0], content }] });
     });
 
     await phoneB.sync.syncNow();

@@ -4,10 +4,8 @@ import { upsertSyncMetadata } from '../../database/syncMetadataQueries';
 import { parseContent, RECORD_TYPES } from '../../domain/records';
 import { CONTENT_SCHEMAS } from '../../domain/schemas';
 
-const isEmptyTombstone = ({ deletedAt, content }) => deletedAt !== null && content === null;
-
 /** Gives each tombstone the content of its row. One that has no row is dropped, because it deletes nothing. */
-async function fillEmptyTombstones(connection, type, tombstones) {
+async function fillTombstones(connection, type, tombstones) {
   if (tombstones.length === 0) return [];
   const tombstonesById = new Map(tombstones.map((tombstone) => [tombstone.id, tombstone]));
   const entities = await selectEntities(connection, type, [...tombstonesById.keys()]);
@@ -15,23 +13,27 @@ async function fillEmptyTombstones(connection, type, tombstones) {
 }
 
 async function storeRecordsOfType({ adapters }, transaction, type, records) {
-  const recordsWithContent = records.filter((record) => !isEmptyTombstone(record));
-  const validRecords = recordsWithContent
-    .map((record) => ({ ...record, content: CONTENT_SCHEMAS[type].safeParse(record.content).data }))
-    .filter(({ content }) => content);
-  if (validRecords.length < recordsWithContent.length) {
-    await upsertSyncMetadata(transaction, { skippingAppVersion: adapters.appVersion });
+  const validRecords = [];
+  const unreadableRecords = [];
+  for (const record of records) {
+    const { success, data: content } = CONTENT_SCHEMAS[type].safeParse(record.content);
+    if (success) validRecords.push({ ...record, content });
+    else unreadableRecords.push(record);
   }
 
-  const tombstones = await fillEmptyTombstones(transaction, type, records.filter(isEmptyTombstone));
+  const unreadableTombstones = unreadableRecords.filter(({ deletedAt }) => deletedAt !== null);
+  if (unreadableTombstones.length < unreadableRecords.length) {
+    await upsertSyncMetadata(transaction, { skippingAppVersion: adapters.appVersion });
+  }
+  const tombstones = await fillTombstones(transaction, type, unreadableTombstones);
   const storedCount = await mergeRecords(transaction, type, [...validRecords, ...tombstones], { isPending: false });
   if (storedCount < records.length) await acknowledgeVersions(transaction, type, records);
   return storedCount > 0;
 }
 
 /**
- * Merges records from the server into the notebook. A record whose content this app version cannot read is skipped,
- * and the metadata key `skippingAppVersion` makes the next version pull everything again.
+ * Merges records from the server into the notebook. A live record whose content this app version cannot read is
+ * skipped, and the metadata key `skippingAppVersion` makes the next version pull everything again.
  * @param {import('./syncRun').RunContext} context
  * @returns {Promise<boolean>} whether any row has new content
  */
