@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"retie/server/internal/api"
+	"retie/server/internal/testsupport"
 )
 
 func buildWrongCode(code string) string {
@@ -152,6 +153,16 @@ func TestCodeRequestGets503WhenMailServerIsDown(t *testing.T) {
 	server.signIn(email)
 	server.mail.Stop()
 	server.newClient().requestCode(email).requireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+}
+
+func TestCodeRequestGets400WhenMailServerReportsUnknownAddress(t *testing.T) {
+	device := startServer(t, nil).newClient()
+	device.requestCode("angler@"+testsupport.UnknownMailDomain).requireError(http.StatusBadRequest, api.ErrorCodeInvalidEmail)
+}
+
+func TestCodeRequestGets503WhenMailServerRefusesToRelay(t *testing.T) {
+	device := startServer(t, nil).newClient()
+	device.requestCode("angler@"+testsupport.ForbiddenMailDomain).requireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 }
 
 func TestCodeIsNotSentWithoutTLSWhenStartTLSIsRequired(t *testing.T) {

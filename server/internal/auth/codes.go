@@ -5,6 +5,7 @@ import (
 	"crypto/hmac"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"math/big"
 	"net/mail"
@@ -57,7 +58,11 @@ func (s *Service) RequestCode(ctx context.Context, rawEmail, clientNetwork strin
 	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 		return err
 	}
-	if err := s.mailer.SendSignInCode(ctx, email, code, codeLifetime); err != nil {
+	err = s.mailer.SendSignInCode(ctx, email, code, codeLifetime)
+	if errors.Is(err, ErrUnknownRecipient) {
+		return api.NewError(api.ErrorCodeInvalidEmail, "the mail server reports that email does not exist")
+	}
+	if err != nil {
 		return api.NewUnavailableError("the mail server", err)
 	}
 	return nil

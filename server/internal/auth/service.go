@@ -3,6 +3,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"gorm.io/gorm"
@@ -10,6 +11,9 @@ import (
 	"retie/server/internal/config"
 	"retie/server/internal/ratelimit"
 )
+
+// ErrUnknownRecipient means that the address does not exist. Every other error of a Mailer counts as an outage.
+var ErrUnknownRecipient = errors.New("unknown recipient")
 
 // Mailer delivers sign-in codes.
 type Mailer interface {

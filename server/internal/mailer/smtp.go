@@ -3,11 +3,14 @@ package mailer
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/wneessen/go-mail"
 
+	"retie/server/internal/auth"
 	"retie/server/internal/config"
 )
 
@@ -21,6 +24,10 @@ Enter it in the app within %.0f minutes. It works once.
 If you did not ask for this code, you can ignore this message.
 `
 )
+
+// unknownRecipientCodes are the enhanced status codes for a bad mailbox, domain or syntax (RFC 3463), and for a domain
+// that accepts no mail (RFC 7505). Other refusals, such as 5.7.1 for relaying, are faults of the deployment.
+var unknownRecipientCodes = []string{"5.1.1", "5.1.2", "5.1.3", "5.1.10"}
 
 // SMTP implements auth.Mailer. It opens one connection per message.
 type SMTP struct {
@@ -64,5 +71,13 @@ func (s *SMTP) SendSignInCode(ctx context.Context, email, code string, lifetime 
 	}
 	message.Subject(subject)
 	message.SetBodyString(mail.TypeTextPlain, fmt.Sprintf(bodyFormat, code, lifetime.Minutes()))
-	return s.client.DialAndSendWithContext(ctx, message)
+	err := s.client.DialAndSendWithContext(ctx, message)
+	if sendError, ok := errors.AsType[*mail.SendError](err); ok && isUnknownRecipient(sendError) {
+		return auth.ErrUnknownRecipient
+	}
+	return err
+}
+
+func isUnknownRecipient(sendError *mail.SendError) bool {
+	return sendError.Reason == mail.ErrSMTPRcptTo && slices.Contains(unknownRecipientCodes, sendError.EnhancedStatusCode())
 }

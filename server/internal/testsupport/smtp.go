@@ -3,6 +3,7 @@ package testsupport
 import (
 	"io"
 	"net"
+	"strings"
 	"sync"
 	"testing"
 
@@ -10,6 +11,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"retie/server/internal/config"
+)
+
+// The server refuses recipients in these domains: as nonexistent, and because it does not relay to them.
+const (
+	UnknownMailDomain   = "unknown.example"
+	ForbiddenMailDomain = "forbidden.example"
 )
 
 // SMTPServer is an in-process mail server without TLS that keeps the last message of each recipient.
@@ -59,6 +66,12 @@ func (s *smtpSession) Logout() error                        { return nil }
 func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	switch _, domain, _ := strings.Cut(recipient, "@"); domain {
+	case UnknownMailDomain:
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 2}, Message: "Domain not found"}
+	case ForbiddenMailDomain:
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "Relay access denied"}
+	}
 	s.recipient = recipient
 	return nil
 }
