@@ -31,10 +31,12 @@ export async function deleteExpiredTombstones(transaction, { cutoffTime, keepsPe
 
 /** Returns those of contentHashes to which no photo, tombstone or draft refers. */
 export async function selectUnreferencedHashes(connection, contentHashes) {
+  // draftPhotos has the files that a form imported. The content of a draft also names those of the rig that it edits.
   const rows = await connection.getAll(
     `SELECT value FROM json_each(?)
      WHERE NOT EXISTS (SELECT 1 FROM photos WHERE contentHash = value)
-       AND value NOT IN (SELECT contentHash FROM draftPhotos)`,
+       AND value NOT IN (SELECT contentHash FROM draftPhotos)
+       AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(content, value))`,
     [JSON.stringify(contentHashes)],
   );
   return rows.map(({ value }) => value);
@@ -53,4 +55,9 @@ export function deleteAllRows(transaction) {
     'syncMetadata',
   ];
   return transaction.execute(tableNames.map((tableName) => `DELETE FROM ${tableName};`).join('\n'));
+}
+
+/** Removes the bytes of deleted rows from the database file and its write-ahead log. It cannot run in a transaction. */
+export function compactDatabase(connection) {
+  return connection.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }

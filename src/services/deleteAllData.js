@@ -1,3 +1,4 @@
+import { compactDatabase } from '../database/deletionQueries';
 import { describeError, UserFacingError } from '../domain/errors';
 
 /**
@@ -5,7 +6,7 @@ import { describeError, UserFacingError } from '../domain/errors';
  * @param {object} services
  * @param {{ includesCloudCopy: boolean }} options if the cloud copy is not deleted, the notebook is not erased either
  */
-export async function deleteAllData({ stores, deletion, sync }, { includesCloudCopy }) {
+export async function deleteAllData({ stores, notebook, deletion, sync }, { includesCloudCopy }) {
   if (includesCloudCopy) {
     await sync.deleteCloudAccount().catch((cause) => {
       throw new UserFacingError(
@@ -16,5 +17,6 @@ export async function deleteAllData({ stores, deletion, sync }, { includesCloudC
   }
   await sync.signOut();
   await deletion.eraseNotebook();
+  await notebook.read(compactDatabase);
   stores.rigFilters.setState(stores.rigFilters.getInitialState(), true);
 }

@@ -1,6 +1,8 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { EMPTY_RIG_FILTERS } from '../../src/domain/rigFilters';
 import { deleteAllData } from '../../src/services/deleteAllData';
-import { addRig } from '../support/builders';
+import { addRig, addSessions } from '../support/builders';
 import { readRecords } from '../support/syncDevices';
 import { createTestDevice, openTestServices } from '../support/testDevice';
 
@@ -20,6 +22,24 @@ test('offline, it signs out and leaves no record or tombstone', async () => {
 
   expect(services.stores.sync.getState()).toMatchObject({ enabled: false, email: null });
   expect(await readRecords(services)).toEqual([]);
+});
+
+test('no file keeps the text of a record or a draft, in free pages or the write-ahead log either', async () => {
+  const text = 'secret spot';
+  const device = createTestDevice();
+  const services = await openTestServices({ device, isPremium: true });
+  const rig = await addRig(services, { placeLabel: text });
+  await addSessions(services, rig.id, 20, { notes: text.repeat(80) });
+  await services.drafts.saveDraft('rig:new', { placeLabel: text });
+  await services.backup.createBackup();
+
+  await deleteAllData(services, { includesCloudCopy: false });
+
+  const filePaths = fs
+    .readdirSync(device.directory, { recursive: true })
+    .map((name) => path.join(device.directory, name));
+  const containsText = (filePath) => fs.statSync(filePath).isFile() && fs.readFileSync(filePath).includes(text);
+  expect(filePaths.filter(containsText)).toEqual([]);
 });
 
 test('it resets the list filters', async () => {

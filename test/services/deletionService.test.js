@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { createRigValues, getRigDraftKey } from '../../src/domain/rigForm';
 import { addDraftPhoto, addRig, addSession, addSessions } from '../support/builders';
 import { openTestServices } from '../support/testDevice';
 
@@ -66,6 +67,17 @@ test('the purge keeps a photo file that only a draft refers to', async () => {
   const { contentHash } = await addDraftPhoto(services, 'rig:new');
   await purgeAfterDays(services, 31);
   expect(await services.photos.listFileHashes()).toEqual([contentHash]);
+});
+
+test('the purge keeps the photo file of a deleted rig whose draft still shows that photo', async () => {
+  const { services, rig } = await openWithRig();
+  const initial = await services.rigs.getRig(rig.id);
+  await services.drafts.saveDraft(getRigDraftKey(rig.id), { values: createRigValues(initial, 'ft'), initial });
+  await services.deletion.deleteRig(rig.id);
+
+  await purgeAfterDays(services, 31);
+
+  expect(await services.photos.listFileHashes()).toEqual([initial.photos[0].contentHash]);
 });
 
 test('discarding a draft removes its photo file', async () => {
