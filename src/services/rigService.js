@@ -82,8 +82,10 @@ export function createRigService({ adapters, notebook }) {
      */
     saveRig: ({ rig, photos = [], initial = null, draftKey = null }) =>
       notebook.write(async (transaction) => {
-        await saveRigRecord(transaction, rig, initial?.rig);
-        await savePhotoRecords(transaction, rig.id, photos, initial?.photos ?? []);
+        // A rig that was deleted while its form was open is written whole, its photos included.
+        const base = (await selectLiveEntity(transaction, 'rig', rig.id)) && initial;
+        await saveRigRecord(transaction, rig, base?.rig);
+        await savePhotoRecords(transaction, rig.id, photos, base?.photos ?? []);
         if (draftKey) await deleteDraft(transaction, draftKey);
       }),
 

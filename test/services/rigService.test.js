@@ -50,6 +50,13 @@ describe('saveRig', () => {
     expect([saved.rig.name, saved.photos[0].caption]).toEqual(['Concurrent name', 'Caption']);
   });
 
+  test('restores the photos of a rig that was deleted while its form was open', async () => {
+    const services = await openTestServices();
+    const { id } = await addRig(services, { photoCount: 1 });
+    const saved = await editRig(services, id, () => services.deletion.deleteRig(id));
+    expect(saved.photos).toHaveLength(1);
+  });
+
   test('stores the photo order', async () => {
     const services = await openTestServices({ isPremium: true });
     const { id } = await addRig(services, { photoCount: 3 });
