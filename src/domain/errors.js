@@ -32,11 +32,15 @@ export class NewerNotebookError extends Error {
 
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
 
+/** Returns whether error comes from a full disk. */
+export function isStorageFull(error) {
+  return STORAGE_FULL_PATTERN.test(error.message);
+}
+
 /** Returns the sentence that tells the angler why an action failed. */
 export function describeError(error) {
   if (error instanceof ValidationError) return error.issues[0].message;
   if (error instanceof UserFacingError) return error.message;
-  if (STORAGE_FULL_PATTERN.test(error.message))
-    return 'Your phone is out of storage. Free up some space, then try again.';
+  if (isStorageFull(error)) return 'Your phone is out of storage. Free up some space, then try again.';
   return 'Something went wrong on this phone. Please try again.';
 }

@@ -1,10 +1,13 @@
 import { selectUnreferencedHashes } from '../database/deletionQueries';
 import { insertDraftPhoto } from '../database/draftQueries';
-import { UserFacingError } from '../domain/errors';
+import { isStorageFull, UserFacingError } from '../domain/errors';
 import { MAX_PHOTO_EDGE_PIXELS } from '../domain/limits';
 
 const JPEG_QUALITY = 0.85;
 const FILE_EXTENSION = '.jpg';
+
+/** Returns whether the last marker of JPEG bytes is the end-of-image marker. */
+const isCompleteJpeg = (bytes) => bytes[bytes.lastIndexOf(0xff) + 1] === 0xd9;
 
 /** Keeps the photo files. A file is named by the SHA-256 of its bytes, so variants share it. */
 export function createPhotoService({ adapters, notebook }) {
@@ -25,11 +28,21 @@ export function createPhotoService({ adapters, notebook }) {
       .map((name) => name.slice(0, -FILE_EXTENSION.length));
   }
 
-  /** Returns the bytes of an image as an upright JPEG without metadata, whose long edge is at most maxEdgePixels. */
+  /**
+   * Returns the bytes of an image as an upright JPEG without metadata, whose long edge is at most maxEdgePixels, or null
+   * if the image is unreadable. Rejects if the disk is full.
+   */
   async function encodeJpeg(imageUri, maxEdgePixels, quality = JPEG_QUALITY) {
-    const temporaryUri = await images.saveAsJpeg(imageUri, { maxEdgePixels, quality });
+    const temporaryUri = await images.saveAsJpeg(imageUri, { maxEdgePixels, quality }).catch((error) => {
+      if (isStorageFull(error)) throw error;
+      return null;
+    });
+    if (!temporaryUri) return null;
     const bytes = await files.readBytes(temporaryUri);
     await files.remove(temporaryUri);
+    // On Android, expo-image-manipulator ignores the result of Bitmap.compress, so a failed write gives a truncated file.
+    if (!isCompleteJpeg(bytes))
+      throw new UserFacingError('A photo could not be saved. Free up some space, then try again.');
     return bytes;
   }
 
@@ -59,9 +72,8 @@ export function createPhotoService({ adapters, notebook }) {
 
     /** Re-encodes a picked image, stores it for the draft with this key, and returns `{ id, contentHash, caption }`. */
     async importPhoto(draftKey, imageUri) {
-      const bytes = await encodeJpeg(imageUri, MAX_PHOTO_EDGE_PIXELS).catch((error) => {
-        throw new UserFacingError('This photo could not be read. Try another one.', { cause: error });
-      });
+      const bytes = await encodeJpeg(imageUri, MAX_PHOTO_EDGE_PIXELS);
+      if (!bytes) throw new UserFacingError('This photo could not be read. Try another one.');
       return { id: crypto.createUuid(), contentHash: await storeForDraft(draftKey, bytes), caption: null };
     },
 

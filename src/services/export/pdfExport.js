@@ -27,7 +27,7 @@ export async function writePdfFiles({ adapters, photos, rigs, stores }, { rigIds
   // expo-print on iOS loads no file URL.
   async function loadPhotoUrl(contentHash, maxEdgePixels) {
     const uri = await photos.getLocalUri(contentHash);
-    const bytes = uri && (await photos.encodeJpeg(uri, maxEdgePixels, PHOTO_QUALITY).catch(() => null));
+    const bytes = uri && (await photos.encodeJpeg(uri, maxEdgePixels, PHOTO_QUALITY));
     if (!bytes) missingPhotoCount += 1;
     await advance(0);
     return bytes && `data:image/jpeg;base64,${btoa(strFromU8(bytes, true))}`;
