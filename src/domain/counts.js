@@ -1,14 +1,7 @@
 import { MAX_SESSION_COUNT_VALUE } from './limits';
-import { normalizeText } from './text';
+import { normalizeNumberText } from './text';
 
-/** The digits of Arabic and Persian keypads. The last hexadecimal digit of each code point is its value. */
-const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const COUNT_PATTERN = /^(\d*|[1-9]\d{0,2}([, ]\d{3})+)$/;
-
-/** Returns typed text without extra spaces and with ASCII digits. */
-export function normalizeNumberText(text) {
-  return normalizeText(text).replace(EASTERN_DIGITS, (digit) => digit.charCodeAt(0) % 16);
-}
 
 /** Parses a typed whole number, such as "3", "03" or "1,200". Returns 0 for blank text and NaN for any other. */
 export function parseCount(text) {

@@ -1,5 +1,5 @@
 import { MAX_DEPTH_METRES } from './limits';
-import { formatInteger, normalizeText } from './text';
+import { formatInteger, normalizeNumberText } from './text';
 
 const METRES_PER_UNIT = { m: 1, cm: 0.01, ft: 0.3048, in: 0.0254, yd: 0.9144, fathom: 1.8288 };
 const UNIT_PATTERNS = {
@@ -19,18 +19,11 @@ const DEPTH_PATTERN = new RegExp(`^(${NUMBER}) ?(?:(${UNIT})(?: ?-? ?(${NUMBER})
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d+) ?\/ ?(\d+)$/;
 const RANGE_PATTERN = /\d[^\d]*?(?:[-–—~]|\.\.|to|or)[^\d]*\d/;
 const FILLER_PATTERN = /^(?:[+~≈]|about|around|approx\.?|ca\.?) ?| deep$/g;
-const ARABIC_DIGIT_PATTERN = /[٠-٩۰-۹]/g;
 const MAX_TEXT_LENGTH = 40;
 
 const UNREADABLE_MESSAGE = 'Enter the depth as one number, such as 3.5, 12 ft or 2 1/2.';
 
 const roundTo = (value, decimalCount) => Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
-
-function normalizeDepthText(text) {
-  return normalizeText(text)
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => digit.charCodeAt(0) % 16)
-    .replace('٫', '.');
-}
 
 function parseNumber(text) {
   const fraction = FRACTION_PATTERN.exec(text);
@@ -77,7 +70,7 @@ function parseMeasurement(text, fieldUnit) {
  * @returns {{ depthM: number | null } | { error: string }} depthM is null for blank text
  */
 export function parseDepth(text, unit) {
-  const key = normalizeDepthText(text);
+  const key = normalizeNumberText(text);
   if (key === '') return { depthM: null };
   if (key.length > MAX_TEXT_LENGTH) return { error: UNREADABLE_MESSAGE };
   if (/^[-−–—]/.test(key)) return { error: 'Depth cannot be negative.' };

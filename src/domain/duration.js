@@ -1,5 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
-import { normalizeNumberText, parseCount } from './counts';
+import { parseCount } from './counts';
+import { normalizeNumberText } from './text';
 
 const HOURS_PATTERN = /^\d*([.,]\d{0,2})?$/;
 

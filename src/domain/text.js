@@ -1,6 +1,9 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const FRACTION_AFTER_DIGIT = /(\d)([¼-¾⅐-⅞])/g;
+/** The digits of Arabic and Persian keypads. The last hexadecimal digit of each code point is its value. */
+const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 const NUL_OR_SURROGATE = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
@@ -39,6 +42,13 @@ export function normalizeText(text) {
     .replace(PLAIN_FORM_PATTERN, (character) => PLAIN_FORMS[character])
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Returns normalizeText of a typed number, with ASCII digits and an ASCII decimal separator. */
+export function normalizeNumberText(text) {
+  return normalizeText(text)
+    .replace(EASTERN_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.');
 }
 
 /** Returns a key whose bytewise order is the natural order of text: "rig 2" before "Rig 10". */

@@ -80,6 +80,7 @@ describe('duration', () => {
     ['1.5', '', 90],
     ['1,5', '', 90],
     ['.5', '', 30],
+    ['١٫٥', '', 90],
     ['', '90', 90],
     ['168', '', 10080],
   ])('%j hours and %j minutes give %j', (hoursText, minutesText, durationMinutes) => {

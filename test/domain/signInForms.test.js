@@ -32,6 +32,7 @@ test.each([
   '0 1 2 3 4 5',
   '012\u00a0345',
   '０１２３４５',
+  '٠١٢٣٤٥',
   '012345\n10 minutes',
   'Your Retie sign-in code is 012345.\n\nEnter it in the app within 10 minutes.',
 ])('parseCodeEdit finds the code in %j', (text) => {
@@ -40,6 +41,7 @@ test.each([
 
 test.each([
   ['01', '012', '012'],
+  ['01', '01٢', '012'],
   ['012', '01', '01'],
   ['012', '012 ', '012'],
   ['012', '012345', '012345'],
