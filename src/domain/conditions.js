@@ -1,6 +1,7 @@
 import { formatDepth, formatDepthValue, parseDepth } from './depth';
 import { CLARITY_LABELS, TIME_OF_DAY_LABELS, WIND_LABELS } from './labels';
 
+/** Conditions with no value set. */
 export const EMPTY_CONDITIONS = { clarity: null, wind: null, depthM: null, timeOfDay: null };
 
 /** Returns the display text of each condition, or null where it is not set. The keys are those of CONDITION_LABELS. */

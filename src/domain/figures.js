@@ -11,6 +11,7 @@ import { formatInteger } from './text';
  * @property {number} timedCatchCount catches in the sessions that have a duration
  */
 
+/** The text of a figure that has no sessions to compute it from. */
 export const NO_FIGURE = '–';
 
 /** Formats the ratio of two integers with one decimal, rounded half up, or as "–" when denominator is 0. */

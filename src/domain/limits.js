@@ -16,12 +16,21 @@ export const MAX_LENGTHS = {
   sessionNotes: 1000,
 };
 
+/** Per rig. */
 export const MAX_TAG_COUNT = 20;
+/** Per rig. */
 export const MAX_COMPONENT_COUNT = 60;
+/** Per rig, on the premium plan. */
 export const MAX_PHOTO_COUNT = 20;
+/** The long edge of a stored photo. */
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
+/** The catches, bites or misses of one session. */
 export const MAX_SESSION_COUNT_VALUE = 9999;
+/** Seven days. */
 export const MAX_DURATION_MINUTES = 10080;
+/** The depth of a rig or a session. */
 export const MAX_DEPTH_METRES = 500;
+/** 18 hours, east or west. */
 export const MAX_UTC_OFFSET_MINUTES = 1080;
+/** How long a deleted record can be restored. */
 export const TOMBSTONE_RETENTION_DAYS = 30;

@@ -14,8 +14,11 @@ import { formatCount } from './text';
  * @typedef {Group & { label: string, otherSessionCount: number, otherCatchCount: number }} Statement
  */
 
+/** A group with fewer sessions gives no statement. */
 export const MIN_GROUP_SESSION_COUNT = 3;
+/** The heading of the sessions whose rig has no species. */
 export const NO_SPECIES_LABEL = 'No species set';
+/** The factors by which sessions are grouped. */
 export const FACTOR_LABELS = { ...CONDITION_LABELS, lureColor: 'Lure color' };
 
 const VALUE_LABELS = { clarity: CLARITY_LABELS, wind: WIND_LABELS, timeOfDay: TIME_OF_DAY_LABELS };

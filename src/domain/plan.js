@@ -2,6 +2,7 @@
 // ask them again inside the write transaction. Each `find…Restriction` returns an upgrade reason, or null if allowed.
 import { PlanLimitError } from './errors';
 
+/** The counts that the free plan allows. photoCount is per rig. */
 export const FREE_LIMITS = { rigCount: 3, sessionCount: 10, photoCount: 1 };
 
 /** The reasons for which Upgrade opens. */

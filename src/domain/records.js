@@ -1,6 +1,8 @@
 // A record is the stored and synced form of a rig, a session or a photo: a version around a `content` object.
 // An entity is the same data in one flat object, as the screens use it.
+import { millisecondsInDay } from 'date-fns/constants';
 import { ValidationError } from './errors';
+import { TOMBSTONE_RETENTION_DAYS } from './limits';
 import { CONTENT_SCHEMAS } from './schemas';
 
 /**
@@ -11,6 +13,7 @@ import { CONTENT_SCHEMAS } from './schemas';
 
 /** Parents come before their children. */
 export const RECORD_TYPES = ['rig', 'session', 'photo'];
+/** The record types that have a rigId. */
 export const CHILD_RECORD_TYPES = ['session', 'photo'];
 
 /** Returns the rule violations in the content of an entity, as `{ path, message }` objects. */
@@ -42,4 +45,9 @@ export function convertToEntity({ id, updatedAt, writeId, deletedAt, content }) 
 /** Returns the `updatedAt` of a new write, which is later than the previous one even if the clock is behind. */
 export function calculateNextUpdatedAt(now, previousUpdatedAt) {
   return Math.max(now, (previousUpdatedAt ?? 0) + 1);
+}
+
+/** Returns the `deletedAt` before which a tombstone has expired. */
+export function calculateTombstoneCutoff(now) {
+  return now - TOMBSTONE_RETENTION_DAYS * millisecondsInDay;
 }

@@ -20,6 +20,7 @@ const EMPTY_CONDITION_FILTERS = { clarity: null, wind: null, timeOfDay: null, de
 /** @type {RigFilters} */
 export const EMPTY_RIG_FILTERS = { searchText: '', tag: null, species: null, style: null, ...EMPTY_CONDITION_FILTERS };
 
+/** The sort orders of the Rigs list. */
 export const RIG_SORT_LABELS = { lastUsed: 'Last used', name: 'Name', newest: 'Newest', catchRate: 'Catch rate' };
 
 /** Returns the normalized words of a search. A comma after a word only separates it from the next. */

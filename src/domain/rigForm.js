@@ -9,7 +9,9 @@ import { createEmptyComponent } from './rigs';
 import { rigContentSchema } from './schemas';
 import { cleanText, removeDuplicateTexts } from './text';
 
+/** The start of the key of every rig draft. */
 export const RIG_DRAFT_KEY_PREFIX = 'rig:';
+/** The issue of a variant whose name is blank. */
 export const MISSING_VARIANT_NAME_MESSAGE = 'Give this variant a name.';
 
 const COMPONENT_FIELDS = Object.keys(COMPONENT_FIELD_LABELS);

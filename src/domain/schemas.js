@@ -34,19 +34,21 @@ const createTextSchema = (maxLength) =>
     .refine((text) => countCodePoints(text) <= maxLength, `Use at most ${formatInteger(maxLength)} characters.`)
     .refine(isStorableText, 'This text has a character that cannot be saved.');
 
+/** A lower-case UUID. */
 export const idSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+/** Unix milliseconds. */
 export const timestampSchema = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
 const positionSchema = z.int32().min(0);
 const countSchema = createIntegerSchema(0, MAX_SESSION_COUNT_VALUE, COUNT_MESSAGE);
 
-export const conditionsSchema = z.object({
+const conditionsSchema = z.object({
   clarity: createEnumSchema(CLARITY_LABELS).nullable(),
   wind: createEnumSchema(WIND_LABELS).nullable(),
   depthM: z.number().min(0).max(MAX_DEPTH_METRES).nullable(),
   timeOfDay: createEnumSchema(TIME_OF_DAY_LABELS).nullable(),
 });
 
-export const componentSchema = z.object({
+const componentSchema = z.object({
   id: idSchema,
   type: createEnumSchema(COMPONENT_TYPE_LABELS),
   description: createTextSchema(MAX_LENGTHS.description),
@@ -58,6 +60,7 @@ export const componentSchema = z.object({
   position: positionSchema,
 });
 
+/** The content of a rig, its components included. */
 export const rigContentSchema = z.object({
   parentRigId: idSchema.nullable(),
   name: createTextSchema(MAX_LENGTHS.name).min(1, 'Give this rig a name.'),
@@ -72,7 +75,7 @@ export const rigContentSchema = z.object({
   components: z.array(componentSchema).max(MAX_COMPONENT_COUNT, `A rig holds at most ${MAX_COMPONENT_COUNT} parts.`),
 });
 
-export const sessionContentSchema = z
+const sessionContentSchema = z
   .object({
     rigId: idSchema,
     startedAt: timestampSchema,
@@ -93,11 +96,12 @@ export const sessionContentSchema = z
     when: ({ value }) => Number.isInteger(value?.misses) && Number.isInteger(value?.bites),
   });
 
-export const photoContentSchema = z.object({
+const photoContentSchema = z.object({
   rigId: idSchema,
   contentHash: z.string().regex(/^[0-9a-f]{64}$/),
   caption: createTextSchema(MAX_LENGTHS.caption).nullable(),
   position: positionSchema,
 });
 
+/** The content schema of each record type. */
 export const CONTENT_SCHEMAS = { rig: rigContentSchema, session: sessionContentSchema, photo: photoContentSchema };

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { selectDeletedRecords } from '../database/recentlyDeletedQueries';
 import { selectEntities } from '../database/recordQueries';
 import { TOMBSTONE_RETENTION_DAYS } from '../domain/limits';
+import { calculateTombstoneCutoff } from '../domain/records';
 
 const PAGE_SIZE = 30;
 
@@ -17,7 +18,7 @@ const PAGE_SIZE = 30;
 /** Lists the records that can be restored. */
 export function createRecentlyDeletedService({ notebook }) {
   async function selectPage(connection, cursor) {
-    const cutoffTime = (await notebook.getCorrectedNow(connection)) - TOMBSTONE_RETENTION_DAYS * millisecondsInDay;
+    const cutoffTime = calculateTombstoneCutoff(await notebook.getCorrectedNow(connection));
     const records = await selectDeletedRecords(connection, { cutoffTime, cursor, limit: PAGE_SIZE });
     const rigIds = records.filter(({ type }) => type === 'session').map(({ entity }) => entity.rigId);
     const rigsById = new Map((await selectEntities(connection, 'rig', rigIds)).map((rig) => [rig.id, rig]));

@@ -2,6 +2,7 @@ import { parseColors } from '../colors';
 import { normalizeText } from '../text';
 import { GLYPH_DEFINITIONS } from './glyphDefinitions';
 
+/** The width and height of a glyph, in diagram units. */
 export const GLYPH_SIZE = 48;
 
 const DEFAULT_GLYPH_NAMES = {

@@ -4,15 +4,19 @@ import { UserFacingError } from '../../domain/errors';
 import { CONTENT_SCHEMAS, idSchema, timestampSchema } from '../../domain/schemas';
 import { formatInteger } from '../../domain/text';
 
+/** The `format` of the manifest. */
 export const FORMAT_NAME = 'retie-backup';
+/** The version that this release writes, and the latest that it reads. */
 export const FORMAT_VERSION = 1;
+/** Relative to the root of the backup. */
 export const MANIFEST_PATH = 'retie-backup.json';
 
 const MEGABYTE = 1024 * 1024;
 const GIGABYTE = 1024 * MEGABYTE;
+/** The unpacked size of one file in a backup. */
 export const MAX_ENTRY_BYTES = 40 * MEGABYTE;
-export const MAX_TOTAL_BYTES = 32 * GIGABYTE;
-export const MAX_ENTRY_COUNT = 100000;
+const MAX_TOTAL_BYTES = 32 * GIGABYTE;
+const MAX_ENTRY_COUNT = 100000;
 
 /** The largest valid record has under 170 KB of JSON, so a file of this many stays below MAX_ENTRY_BYTES. */
 export const RECORDS_PER_FILE = 200;
@@ -25,12 +29,14 @@ export const getPhotoFilePath = (contentHash) => `photos/${contentHash}.jpg`;
 
 const fileCountSchema = z.int().min(0).max(MAX_ENTRY_COUNT);
 
+/** The manifest, without its `format`. */
 export const manifestSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   createdAt: timestampSchema,
   recordFileCounts: z.object({ rig: fileCountSchema, session: fileCountSchema, photo: fileCountSchema }),
 });
 
+/** The schema of a record file, for each record type. */
 export const RECORD_FILE_SCHEMAS = Object.fromEntries(
   Object.entries(CONTENT_SCHEMAS).map(([type, content]) => [
     type,

@@ -2,6 +2,7 @@
 import { DIAGRAM_COLORS } from '../../../domain/diagram/palette';
 import { PAGE } from './pageStyle';
 
+/** The fill of the diagram panel. renderPage defines its gradient. */
 export const DIAGRAM_FILL = 'url(#diagramGradient)';
 
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };

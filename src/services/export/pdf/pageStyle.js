@@ -3,8 +3,9 @@
 /** A page is scaled to the paper's width. This is A4's width, and a height that still fits Letter after scaling. */
 export const PAGE = { width: 595, height: 760, margin: 30 };
 
+/** The space between the sections of a page. */
 export const GAP = 14;
-export const CORNER_RADIUS = 8;
+const CORNER_RADIUS = 8;
 
 /** Paper is white, whatever the app's theme. */
 export const PAGE_COLORS = { text: '#1F2937', textSecondary: '#5B6778', primary: '#0077B6', panel: '#EDF4F9' };
