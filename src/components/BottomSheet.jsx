@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../context/ThemeContext';
@@ -7,7 +7,12 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
 
-const SHEET_ANIMATION = SlideInDown.duration(220);
+/** Not an `entering` animation: that ends at the layout from its start, which the keyboard can change meanwhile. */
+const SLIDE_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: '100%' }] }, to: { transform: [{ translateY: '0%' }] } },
+  animationDuration: 220,
+  animationTimingFunction: 'ease-out',
+};
 
 /**
  * A modal sheet at the bottom of the window. Its children render in `DialogProvider`, outside the screen's contexts.
@@ -22,6 +27,7 @@ const SHEET_ANIMATION = SlideInDown.duration(220);
 export function BottomSheet({ isVisible, title, onClose, isPadded = true, isScrollable = true, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   if (!isVisible) return null;
 
   return (
@@ -31,8 +37,12 @@ export function BottomSheet({ isVisible, title, onClose, isPadded = true, isScro
           role="dialog"
           aria-modal
           aria-label={title}
-          entering={SHEET_ANIMATION}
-          style={[styles.sheet, !isScrollable && styles.fullHeight, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fullHeight,
+            { paddingBottom: insets.bottom },
+            !isMotionReduced && SLIDE_ANIMATION,
+          ]}
         >
           <View style={styles.header}>
             <AppText role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
