@@ -39,7 +39,7 @@ export function useFormDraft({ form, draftKey, initial, isResumed }) {
       formState: { values: true },
       callback: ({ values }) => {
         const json = JSON.stringify(values);
-        // A draft written after the save began would outlive the save, which deletes the draft.
+        // A draft written after a save or a discard began would outlive it, although both delete the draft.
         if (json === previousJson || phaseRef.current !== 'editing') return;
         previousJson = json;
         setIsChanged(true);
@@ -50,16 +50,27 @@ export function useFormDraft({ form, draftKey, initial, isResumed }) {
     });
   }, [form, drafts, draftKey, initial]);
 
+  /** Runs task, which deletes the draft. Editing resumes only if it rejects. */
+  async function finishEditing(task) {
+    phaseRef.current = 'finishing';
+    const result = await task().catch((error) => {
+      phaseRef.current = 'editing';
+      throw error;
+    });
+    phaseRef.current = 'finished';
+    return result;
+  }
+
   async function confirmLeave() {
     const choice = await showDialog(LEAVE_DIALOG);
     if (choice === 'keep') await drafts.saveDraft(draftKey, { values: form.getValues(), initial });
-    if (choice === 'discard') await drafts.discardDraft(draftKey);
+    if (choice === 'discard') await finishEditing(() => drafts.discardDraft(draftKey));
     return Boolean(choice);
   }
 
   usePreventRemove(isChanged, async ({ data }) => {
     try {
-      if (phaseRef.current === 'saved' || (await confirmLeave())) navigation.dispatch(data.action);
+      if (phaseRef.current === 'finished' || (await confirmLeave())) navigation.dispatch(data.action);
     } catch (error) {
       handleError(error, 'The draft was not changed');
     }
@@ -67,12 +78,7 @@ export function useFormDraft({ form, draftKey, initial, isResumed }) {
 
   return async function submitForm(save, leave) {
     if (phaseRef.current !== 'editing') return;
-    phaseRef.current = 'saving';
-    const result = await save().catch((error) => {
-      phaseRef.current = 'editing';
-      throw error;
-    });
-    phaseRef.current = 'saved';
+    const result = await finishEditing(save);
     adapters.haptics.notifySuccess();
     leave(result);
   };

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
+/** Random identifiers and hashes. */
 export const crypto = {
   createUuid: () => randomUUID(),
 

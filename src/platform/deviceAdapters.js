@@ -9,7 +9,7 @@ import { AppState, Platform } from 'react-native';
 import { crypto } from './crypto';
 import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
-import { files } from './files';
+import { files, TEMPORARY_DIRECTORY_NAME } from './files';
 import { images } from './images';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
@@ -26,8 +26,8 @@ export const deviceAdapters = {
   files,
   images,
   photoPicker,
-  /** The directories in the cache into which expo-image-picker and expo-image-manipulator write. */
-  imageCacheDirectoryNames: ['ImagePicker', 'ImageManipulator'],
+  /** The directories in the cache in which an interrupted task can leave a photo, a PDF or a backup. */
+  imageCacheDirectoryNames: ['ImagePicker', 'ImageManipulator', 'Print', 'DocumentPicker', TEMPORARY_DIRECTORY_NAME],
   documentPicker,
   printer,
   sharing,

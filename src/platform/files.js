@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+/** The directory in the cache that holds a file while writeBytes writes it. */
+export const TEMPORARY_DIRECTORY_NAME = 'temporary';
+
 const getDirectoryUri = (directory) => directory.uri.replace(/\/?$/, '/');
 
 /** File access by URI. A directory URI ends with "/", and each write creates the missing directories. */
@@ -20,7 +23,8 @@ export const files = {
 
   /** Writes a whole file. A process kill leaves no partial file at uri. */
   async writeBytes(uri, bytes) {
-    const temporaryFile = new File(Paths.cache, randomUUID());
+    const temporaryFile = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID());
+    temporaryFile.create({ intermediates: true });
     temporaryFile.write(bytes);
     await files.move(temporaryFile.uri, uri);
   },

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+/** Image encoding and resizing. */
 export const images = {
   /** Saves an upright JPEG copy without EXIF in the cache directory, and returns its URI. It is never enlarged. */
   async saveAsJpeg(uri, { maxEdgePixels, quality }) {

@@ -297,3 +297,19 @@ describe('editing', () => {
     expect(await listStoredSessions(services)).toHaveLength(1);
   });
 });
+
+test('a change during Discard does not write the draft again', async () => {
+  const { services, rig } = await openNewSessionForm();
+  const { discardDraft } = services.drafts;
+  jest.spyOn(services.drafts, 'discardDraft').mockImplementation(async (key) => {
+    await discardDraft(key);
+    fireEvent.changeText(getField('Catches'), '3');
+  });
+  await enterText('Catches', '2');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(screen.queryByLabelText('Catches')).toBeNull());
+  expect(await services.sessionList.getNewSessionDraft(rig.id)).toBeNull();
+});
