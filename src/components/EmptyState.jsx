@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles } from '../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ScreenContext } from './ScreenContext';
 
 /**
  * A centered message that fills its parent and scrolls when it does not fit.
@@ -15,8 +17,13 @@ import { Icon } from './Icon';
  */
 export function EmptyState({ title, message, illustration, icon, actions }) {
   const styles = useStyles();
+  const { spacing } = useTheme();
+  const { bottomInset } = useContext(ScreenContext);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, { paddingBottom: spacing.xl + bottomInset }]}
+    >
       {illustration ??
         (icon && (
           <View style={styles.iconCircle}>

@@ -127,5 +127,8 @@ function createTheme(isDark, colors) {
   };
 }
 
+/** The tokens for the light color scheme. */
 export const lightTheme = createTheme(false, lightColors);
+
+/** The tokens for the dark color scheme. */
 export const darkTheme = createTheme(true, darkColors);

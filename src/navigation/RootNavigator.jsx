@@ -49,6 +49,11 @@ const SCREENS = {
   SyncCode: SyncCodeScreen,
 };
 
+const SCREEN_OPTIONS = {
+  // From iOS 26 on, a swipe to the right anywhere goes back by default. Here it must page or pan the photo.
+  PhotoViewer: { fullScreenGestureEnabled: false },
+};
+
 /** Shows the rules notice on the first launch, and afterwards the tabs with every other screen stacked above them. */
 export function RootNavigator() {
   const hasSeenRulesNotice = useAppStore('settings', (settings) => settings.hasSeenRulesNotice);
@@ -57,7 +62,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen key={name} name={name} component={component} options={SCREEN_OPTIONS[name]} />
       ))}
     </Stack.Navigator>
   );

@@ -26,6 +26,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, which would clip a larger label. This is already the default on iOS.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: { fontFamily: typography.label.fontFamily, fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { addRig } from '../support/builders';
 import { pressButton, pressByRole, renderApp } from '../support/renderApp';
 import { createTestDevice } from '../support/testDevice';
@@ -102,4 +103,10 @@ test('the parts list is shared as plain text', async () => {
 test('a rig without parts offers to add them', async () => {
   await openChecklist({ seed: addRig });
   expect(await screen.findByRole('button', { name: 'Add parts' })).toBeOnTheScreen();
+});
+
+test('the progress is announced to screen readers after a step', async () => {
+  await openChecklist();
+  await pressButton('Mark step done');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 of 3 done');
 });

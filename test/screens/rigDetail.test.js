@@ -141,6 +141,18 @@ describe('variants', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('a double tap on a variant opens it once', async () => {
+    const { navigation } = await renderRigDetail(addParentOfVariant, { isPremium: true });
+    const row = screen.getByRole('button', { name: /^Bright/ });
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'RigDetail', 'RigDetail']);
+  });
+
   test('a variant of a deleted parent says so', async () => {
     const { seeded, services } = await renderRigDetail(addChartreuseVariant, { isPremium: true });
 

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { UPGRADE_REASONS } from '../../src/domain/plan';
 import { HEADLINES_BY_REASON } from '../../src/screens/upgrade/upgradeContent';
 import { pressButton, renderApp } from '../support/renderApp';
@@ -100,4 +101,12 @@ test.each([
   await pressButton(title);
 
   expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+test('a restore without a subscription is announced to screen readers', async () => {
+  await openUpgrade();
+
+  await pressButton('Restore purchase');
+
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('No subscription found'));
 });

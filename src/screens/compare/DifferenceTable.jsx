@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -11,12 +11,15 @@ import { useDepthUnit } from '../../hooks/useStores';
 import { DifferenceRow } from './DifferenceRow';
 
 const FILTER_LABELS = { all: 'All', changes: 'Changes' };
+/** At the default text size. Without a width, the segments grow to the whole row on a phone. */
+const FILTER_WIDTH = 150;
 /** A longer table starts filtered, or its differences and the results would be several screens down. */
 const MAX_ROW_COUNT_FOR_ALL = 12;
 
 /** Every attribute of two rigs side by side, with a filter for the changes. */
 export function DifferenceTable({ leftRig, rightRig }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [chosenFilter, setFilter] = useState(null);
   const rows = compareRigs(leftRig, rightRig, useDepthUnit());
   const differentRows = rows.filter(isDifferent);
@@ -35,7 +38,7 @@ export function DifferenceTable({ leftRig, rightRig }) {
             labels={FILTER_LABELS}
             value={filter}
             onChange={setFilter}
-            style={styles.filter}
+            style={[styles.filter, { width: FILTER_WIDTH * Math.max(fontScale, 1) }]}
           />
         }
       />
@@ -57,7 +60,7 @@ export function DifferenceTable({ leftRig, rightRig }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  filter: { minWidth: 150 },
+  filter: { maxWidth: '100%' },
   list: { paddingVertical: spacing.sm },
   emptyText: { padding: spacing.lg },
 }));

@@ -10,9 +10,6 @@ import { formatCount } from '../../domain/text';
 import { SpeciesChips } from './SpeciesChips';
 import { StatementCard } from './StatementCard';
 
-/** Statements change their order, and FlashList would otherwise scroll after the first visible one. */
-const SCROLL_ANCHORING = { disabled: true };
-
 function createRows(section) {
   const maxMean = calculateMaxMean(section.statements);
   return [{ section }, ...section.statements.map((statement) => ({ section, statement, maxMean }))];
@@ -60,7 +57,8 @@ export function StatementList({ sections, onOpen }) {
       keyExtractor={getRowKey}
       getItemType={({ statement }) => (statement ? 'statement' : 'species')}
       renderItem={renderRow}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // Statements change their order, and FlashList would otherwise scroll after the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <PatternsCaption />

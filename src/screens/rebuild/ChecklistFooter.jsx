@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createThemedStyles } from '../../context/ThemeContext';
 
 /**
@@ -12,15 +13,15 @@ import { createThemedStyles } from '../../context/ThemeContext';
 export function ChecklistFooter({ stepCount, checkedCount, onCheckStep, onLogSession }) {
   const styles = useStyles();
   const isComplete = checkedCount === stepCount;
+  const progressText = isComplete ? 'Ready to fish' : `${checkedCount} of ${stepCount} done`;
+  useAnnouncement(progressText);
 
   return (
     <BottomBar
       header={
         <View style={styles.progress}>
           <ProgressBar label="Rebuild progress" value={checkedCount} max={stepCount} style={styles.bar} />
-          <AppText variant="label" aria-live="polite">
-            {isComplete ? 'Ready to fish' : `${checkedCount} of ${stepCount} done`}
-          </AppText>
+          <AppText variant="label">{progressText}</AppText>
         </View>
       }
     >

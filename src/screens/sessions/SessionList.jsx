@@ -8,9 +8,6 @@ import { useContentPadding } from '../../components/useContentPadding';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { formatLocalDate, getLocalTime } from '../../domain/sessionTime';
 
-/** A new session appears at the top, and FlashList would otherwise scroll to keep it out of view. */
-const SCROLL_ANCHORING = { disabled: true };
-
 function createRows(items) {
   const months = items.map(({ session }) => formatLocalDate(getLocalTime(session), 'MMMM yyyy'));
   return items.flatMap((item, index) => {
@@ -54,7 +51,8 @@ export function SessionList({ pages, header, hasFloatingButton }) {
       renderItem={renderRow}
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // A new session appears at the top, and FlashList would otherwise scroll to keep it out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={padding}
     />

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useToast } from '../../components/ToastProvider';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { formatPeriod } from '../../domain/entitlement';
@@ -39,6 +40,8 @@ export function UpgradeScreen({ navigation, route }) {
   const openDocument = (documentId) => navigation.navigate('Legal', { documentId });
   const notice = isPremium ? null : upgrade.notice;
   const scrollRef = useRef(null);
+  // Notice announces only an error by itself.
+  useAnnouncement(notice?.tone === 'error' ? null : notice?.title);
 
   useEffect(() => {
     if (notice) scrollRef.current.scrollTo({ y: 0, animated: false });

@@ -26,6 +26,11 @@ export function RelatedRigRow({ item: { rig, photo, totals }, title, changesText
   const { checkFeature } = usePlanGate();
   const resultItems = listResultItems({ totals, hasCatchRate: true });
 
+  function openRig() {
+    // A second tap can arrive before the transition starts, and push would stack the rig twice.
+    if (navigation.isFocused()) navigation.push('RigDetail', { rigId: rig.id });
+  }
+
   function openCompare() {
     if (checkFeature(UPGRADE_REASONS.compare)) navigation.navigate('Compare', compareParameters);
   }
@@ -35,7 +40,7 @@ export function RelatedRigRow({ item: { rig, photo, totals }, title, changesText
       <Pressable
         role="button"
         aria-label={createRowLabel([title, changesText], resultItems)}
-        onPress={() => navigation.push('RigDetail', { rigId: rig.id })}
+        onPress={openRig}
         style={({ pressed }) => [styles.link, pressed && styles.pressed]}
       >
         <RigCover rig={rig} photo={photo} width={COVER_WIDTH} height={COVER_HEIGHT} />

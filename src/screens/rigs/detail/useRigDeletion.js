@@ -3,17 +3,14 @@ import { useDialog } from '../../../components/DialogProvider';
 import { useToast } from '../../../components/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
 import { TOMBSTONE_RETENTION_DAYS } from '../../../domain/limits';
+import { formatRecordCounts } from '../../../domain/recordCounts';
 import { formatRigName } from '../../../domain/rigs';
-import { formatCount } from '../../../domain/text';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 
 function describeDeletion({ photos, totals, variants }) {
-  const childCounts = [
-    totals.sessionCount > 0 && formatCount(totals.sessionCount, 'session'),
-    photos.length > 0 && formatCount(photos.length, 'photo'),
-  ].filter(Boolean);
+  const childrenText = formatRecordCounts({ rig: 0, session: totals.sessionCount, photo: photos.length });
   return [
-    childCounts.length > 0 && `This also deletes its ${childCounts.join(' and ')}.`,
+    childrenText && `This also deletes its ${childrenText}.`,
     variants.length > 0 && (variants.length === 1 ? 'Its variant stays.' : 'Its variants stay.'),
     `You can restore it for ${TOMBSTONE_RETENTION_DAYS} days from Recently deleted, in Settings.`,
   ]

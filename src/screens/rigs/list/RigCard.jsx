@@ -15,7 +15,7 @@ import { RigResultsLine } from '../RigResultsLine';
 const COVER_WIDTH = 96;
 const NARROW_COVER_WIDTH = 64;
 const COVER_HEIGHT = 112;
-const MAX_TAG_COUNT = 3;
+const MAX_VISIBLE_TAG_COUNT = 3;
 
 /**
  * One rig in the Rigs list. It opens Rig Detail.
@@ -28,8 +28,8 @@ export const RigCard = memo(function RigCard({ rig, photo, totals, hasCatchRate,
   const variantText = rig.variantName && `Variant of ${rig.name}`;
   const title = rig.variantName ?? rig.name;
   const speciesAndStyle = formatSpeciesAndStyle(rig);
-  const shownTags = rig.tags.slice(0, MAX_TAG_COUNT);
-  const hiddenTagsText = rig.tags.length > MAX_TAG_COUNT ? `+${rig.tags.length - MAX_TAG_COUNT}` : null;
+  const shownTags = rig.tags.slice(0, MAX_VISIBLE_TAG_COUNT);
+  const hiddenTagsText = rig.tags.length > MAX_VISIBLE_TAG_COUNT ? `+${rig.tags.length - MAX_VISIBLE_TAG_COUNT}` : null;
   const resultItems = listResultItems({ totals, hasCatchRate, hasConditions });
 
   return (
