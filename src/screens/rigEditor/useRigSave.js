@@ -61,8 +61,7 @@ export function useRigSave({ initial, draftKey, submitForm, onIssue }) {
       if (target === 'variant' && checkFeature(UPGRADE_REASONS.variants)) setVariantSource({ rig, photos });
       if (target !== 'update') return;
       setIsSaving(true);
-      // Without `initial`, a rig that was deleted meanwhile is written whole, its photos included.
-      const save = () => rigs.saveRig({ rig, photos, initial: stored && initial, draftKey });
+      const save = () => rigs.saveRig({ rig, photos, initial, draftKey });
       await submitForm(save, () => showRigDetail(rig.id));
     } catch (error) {
       setIsSaving(false);
