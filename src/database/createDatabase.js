@@ -1,3 +1,5 @@
+import { createTaskQueue, ignoreError } from '../domain/taskQueue';
+
 /**
  * @typedef {object} Connection one SQLite connection, as an adapter provides it
  * @property {(sql: string) => Promise<void>} execute runs statements without parameters
@@ -7,21 +9,13 @@
  * @property {() => Promise<void>} close
  */
 
-const ignoreError = () => {};
-
 /**
  * Runs all access to a connection through one queue, because a statement from elsewhere would otherwise join an open
  * transaction and be lost in its rollback. A task must not wait for another task of the same database.
  * @param {Connection} connection
  */
 export function createDatabase(connection) {
-  let lastTask = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = lastTask.then(() => task(connection));
-    lastTask = result.catch(ignoreError);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function runInTransaction(task) {
     await connection.execute('BEGIN IMMEDIATE');
@@ -38,7 +32,7 @@ export function createDatabase(connection) {
 
   return {
     /** Runs task(connection) with no write in between its queries. */
-    read: enqueueTask,
+    read: (task) => enqueueTask(() => task(connection)),
     /** Runs task(connection) in one transaction. */
     transact: (task) => enqueueTask(() => runInTransaction(task)),
     close: () => enqueueTask(() => connection.close()),

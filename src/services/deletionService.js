@@ -82,11 +82,12 @@ export function createDeletionService({ adapters, notebook, photos }) {
 
     /** Removes all records, drafts, sync metadata, photo files and export files, without tombstones. Stop sync first. */
     async eraseNotebook() {
+      // The export files go first, because the cleanup at launch does not remove them after a process kill.
+      await adapters.files.remove(getOutputDirectory(adapters.files));
       await notebook.transact(deleteAllRows);
       notebook.emitChange('erase');
       await photos.removeUnreferencedFiles();
       await photos.removeCachedImages();
-      await adapters.files.remove(getOutputDirectory(adapters.files));
     },
   };
 }

@@ -58,9 +58,7 @@ export async function assertNothingIsLost(simulation, newDevice) {
   const records = await readLiveRecords(newDevice.services);
   for (const device of devices) await assertDeviceIsComplete(simulation, device, records, holdings.heldHashes);
 
-  const lostWrites = model.findLostWrites(holdings.heldWrites, records);
-  const descriptions = lostWrites.map(({ index, type, id }) => `write ${index} of ${type} ${id}`);
-  assert.ok(lostWrites.length === 0, `Lost without cause: ${descriptions.join(', ')}`);
+  model.assertNoWriteIsLost(holdings.heldWrites, records, 'the final notebook');
 
   for (const { type, id, content } of records.filter(({ type }) => type !== 'rig')) {
     const hasLiveRig = records.some((record) => record.id === content.rigId);

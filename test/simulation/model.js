@@ -1,5 +1,6 @@
 // The simulation's oracle. It knows what the angler saved and which syncs reported success. It uses no version,
 // cursor or pending mark, so it shares no logic with the engine.
+import assert from 'node:assert/strict';
 
 /**
  * One save or deletion by the angler.
@@ -67,10 +68,12 @@ export function createModel() {
       for (const write of writes) write.isPurged = !write.isLive;
     },
 
-    /** Returns the held writes that liveRecords neither contain nor replace for a reason. */
-    findLostWrites(heldWrites, liveRecords) {
+    /** Asserts that liveRecords, the content of location, contain each held write or replace it for a reason. */
+    assertNoWriteIsLost(heldWrites, liveRecords, location) {
       const recordsById = new Map(liveRecords.map((record) => [record.id, record]));
-      return [...heldWrites].filter((write) => !isAccountedFor(write, recordsById.get(write.id)));
+      const lostWrites = [...heldWrites].filter((write) => !isAccountedFor(write, recordsById.get(write.id)));
+      const descriptions = lostWrites.map(({ index, type, id }) => `write ${index} of ${type} ${id}`);
+      assert.ok(lostWrites.length === 0, `Missing from ${location} without cause: ${descriptions.join(', ')}`);
     },
 
     /** Returns whether a photo file must still exist: a holder has it, and no expired tombstone took it along. */

@@ -43,6 +43,7 @@ export async function editNotebook(simulation, device, runAction = (task) => tas
   for (const record of writtenRecords) device.heldWrites.add(addWrite(simulation, device, record));
 }
 
+/** Kills the app at a random storage call of an action. */
 export function killDuringEdit(simulation, device) {
   const callCount = simulation.random.getInteger(0, MAX_SAVE_CALL_COUNT);
   return editNotebook(simulation, device, (task) => device.killDuring(callCount, task));
@@ -54,12 +55,14 @@ export function forgetNotebook(device) {
   device.hasClockError ||= device.clockErrorMs !== 0;
 }
 
+/** Signs out and erases the notebook, as Settings does. */
 export async function deleteAllData(simulation, device) {
   forgetNotebook(device);
   await device.services.sync.signOut();
   await device.services.deletion.eraseNotebook();
 }
 
+/** Saves a backup file that any device may restore later. */
 export async function createBackup(simulation, device) {
   const filePath = path.join(device.directory, `backup-${simulation.backups.length}`);
   fs.copyFileSync((await device.services.backup.createBackup()).uri, filePath);

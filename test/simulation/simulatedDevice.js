@@ -1,8 +1,10 @@
 import { setPremium } from '../../dev/fakes/fakeBilling';
 import { createSeededRandom } from '../../dev/seededRandom';
+import { createApi } from '../../src/api/createApi';
+import { parseContent } from '../../src/domain/records';
 import { openApp } from '../../src/openApp';
 import { createJsonResponse, parseJsonBody, startFaultProxy } from '../support/faultProxy';
-import { createSyncDevice } from '../support/syncDevices';
+import { createSyncDevice, pullAllRecords } from '../support/syncDevices';
 import { createKillableProcess } from './killableProcess';
 import { copyHoldings } from './model';
 
@@ -33,6 +35,15 @@ export async function createSimulatedDevice(simulation, name) {
     hasClockError: false,
     /** @type {import('../support/faultProxy').Handler | null} */
     handleRequest: null,
+
+    /** Returns the live records of the device's account, read directly from the server with the device's token. */
+    async fetchServerRecords() {
+      const token = proxy.requests.at(-1).headers.authorization.replace('Bearer ', '');
+      const api = createApi({ apiUrl: simulation.server.url }, async () => token);
+      const records = await pullAllRecords(api);
+      const liveRecords = records.filter(({ deletedAt }) => deletedAt === null);
+      return liveRecords.map((record) => ({ ...record, content: parseContent(record.type, record.content) }));
+    },
 
     async launch() {
       appProcess = createKillableProcess(adapters);

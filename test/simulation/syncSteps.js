@@ -13,7 +13,7 @@ const getSyncState = (device) => device.services.stores.sync.getState();
 /** Runs task, which syncs. If the status then reports success, the device and its account hold each other's writes. */
 async function observeSync(simulation, device, task) {
   const { account, services } = device;
-  const [deviceHoldings, accountHoldings] = [copyHoldings(device), copyHoldings(account)];
+  const accountHoldings = copyHoldings(account);
   const { restoreCount } = account;
   await task();
 
@@ -21,13 +21,13 @@ async function observeSync(simulation, device, task) {
   simulation.log(`  ${device.name} status=${status} question=${question?.type}`);
   if (status === 'error') throw new Error(`Sync failed without an injected server error: lastError=${lastError}`);
   if (status !== 'idle' || account.restoreCount !== restoreCount) return;
-  // With nothing pending, the device also vouches for what was saved during the sync.
-  addHoldings(account, pendingCount === 0 ? device : deviceHoldings);
+  if (pendingCount === 0) addHoldings(account, device);
   // A device downloads only the files of live photos, so it is not counted as a holder of any.
   addHoldings(device, { heldWrites: accountHoldings.heldWrites });
   device.hasClockError = false;
 }
 
+/** Syncs without a fault. */
 export function syncDevice(simulation, device) {
   return observeSync(simulation, device, device.services.sync.syncNow);
 }
@@ -38,6 +38,7 @@ export async function signInDevice(simulation, device) {
   await observeSync(simulation, device, () => signIn(device.services, simulation.server, device.account));
 }
 
+/** Signs out, and in to an account that may be the same. */
 export async function switchAccount(simulation, device, account = simulation.random.pickItem(simulation.accounts)) {
   await device.services.sync.signOut();
   device.account = account;
@@ -75,12 +76,20 @@ async function syncWithFault(simulation, device, handler) {
     simulation.log(`  fault at ${request.method} ${request.path}`);
     return handler(request, forward);
   };
+  const { restoreCount } = device.account;
   await syncDevice(simulation, device);
   device.handleRequest = null;
+
+  const { status, pendingCount } = getSyncState(device);
+  if (status === 'idle' && pendingCount === 0 && device.account.restoreCount === restoreCount) {
+    simulation.model.assertNoWriteIsLost(device.heldWrites, await device.fetchServerRecords(), 'the server');
+  }
 }
 
+/** A request is dropped before the server. */
 export const loseRequest = (simulation, device) => syncWithFault(simulation, device, async () => null);
 
+/** The server handles a request, and its response is dropped. */
 export const loseReply = (simulation, device) =>
   syncWithFault(simulation, device, (request, forward) => forward().then(() => null));
 
@@ -103,24 +112,29 @@ export const interleaveWithRequest = (task) => (simulation, device) => {
   });
 };
 
+/** Saves twice on the device while its request is in flight. */
 export const editDuringSync = interleaveWithRequest(async (simulation, device) => {
   await editNotebook(simulation, device);
   await editNotebook(simulation, device);
 });
 
+/** Another device edits and syncs while this device's request is in flight. */
 export const syncOtherDeviceDuringSync = interleaveWithRequest(async (simulation, device) => {
   const otherDevice = simulation.random.pickItem(simulation.devices.filter((other) => other !== device));
   await editNotebook(simulation, otherDevice);
   await syncDevice(simulation, otherDevice);
 });
 
+/** Makes an edit, then kills the app at a random storage call of the sync. */
 export async function killDuringSync(simulation, device) {
   await editNotebook(simulation, device);
   await device.killDuring(simulation.random.getInteger(0, MAX_SYNC_CALL_COUNT), device.services.sync.syncNow);
 }
 
+/** Turns on airplane mode. */
 export const goOffline = (simulation, device) => device.network.setOnline(false);
 
+/** Reconnects every device. */
 export const goOnline = (simulation) => simulation.devices.forEach(({ network }) => network.setOnline(true));
 
 /** Sets the clock wrong by up to a day either way, or right again. */

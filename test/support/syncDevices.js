@@ -49,3 +49,13 @@ export function readRecords({ notebook }) {
 export async function readLiveRecords(services) {
   return (await readRecords(services)).filter(({ deletedAt }) => deletedAt === null);
 }
+
+/** Returns every record of an account, through the result of createApi. */
+export async function pullAllRecords(api) {
+  const records = [];
+  for (let page = { cursor: null, hasMore: true }; page.hasMore;) {
+    page = await api.records.pullPage(page.cursor);
+    records.push(...page.records);
+  }
+  return records;
+}

@@ -6,7 +6,6 @@ import { formatCount } from '../../domain/text';
 
 export const OFFLINE_MESSAGE = "You're offline. Connect to the internet, then try again.";
 export const NO_SERVER_MESSAGE = 'Sync is not available in this version of Retie.';
-export const SIGN_IN_MESSAGE = 'Your sign-in has expired. Sign in again.';
 export const SKIPPED_RECORDS_MESSAGE =
   'Some entries from another phone need a newer Retie. Update the app to see them.';
 export const FAILED_UPLOAD_MESSAGE =
@@ -18,7 +17,7 @@ const MESSAGES_BY_CODE = {
   invalid_email: 'Check this email address. It does not look right.',
   invalid_code: 'That code is not right. Check the email and try again.',
   code_expired: 'That code no longer works. Ask for a new one.',
-  unauthorized: SIGN_IN_MESSAGE,
+  unauthorized: 'Your sign-in has expired. Sign in again.',
   subscription_required: 'The store reports no active Premium subscription.',
   store_unavailable: 'The store could not confirm your subscription just now.',
 };

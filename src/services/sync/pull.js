@@ -1,12 +1,12 @@
 import { hasStatus } from '../../api/ApiError';
 import { selectSyncMetadata, upsertSyncMetadata } from '../../database/syncMetadataQueries';
+import { ignoreError } from '../../domain/taskQueue';
 import { restartSync } from './accountBinding';
 import { storeServerRecords } from './serverRecords';
 import { beginFullPull } from './unseenRecords';
 
 const MAX_RESTART_COUNT = 3;
 
-const ignoreError = () => {};
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 /** A page from another epoch than the notebook's. The server cannot refuse a pull that has no cursor. */

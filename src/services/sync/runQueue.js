@@ -1,19 +1,13 @@
-const ignoreError = () => {};
+import { createTaskQueue } from '../../domain/taskQueue';
 
 /**
  * Runs one sync at a time. Requests during a run share one further run.
  * @param {(signal: AbortSignal) => Promise<void>} runSync
  */
 export function createRunQueue(runSync) {
-  let lastTask = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let queuedRun = null;
   let abortController = new AbortController();
-
-  function enqueueTask(task) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(ignoreError);
-    return result;
-  }
 
   return {
     hasQueuedRun: () => queuedRun !== null,

@@ -3,6 +3,7 @@ import { createApi } from '../../api/createApi';
 import { UserFacingError } from '../../domain/errors';
 import { assertUnrestricted, findFeatureRestriction, UPGRADE_REASONS } from '../../domain/plan';
 import { emailSchema, signInCodeSchema } from '../../domain/signIn';
+import { ignoreError } from '../../domain/taskQueue';
 import { bindNotebook } from './accountBinding';
 import { createCredentialStorage } from './credentialStorage';
 import { describeSyncError, NO_SERVER_MESSAGE, OFFLINE_MESSAGE } from './messages';
@@ -21,8 +22,6 @@ const SIGNED_OUT_STATE = {
   rejectedCount: 0,
   restoredRigs: [],
 };
-
-const ignoreError = () => {};
 
 function parseInput(schema, text) {
   const { data, error } = schema.safeParse(text);
