@@ -108,6 +108,18 @@ describe('rule 2, clock', () => {
     expect(await getRigName(phoneB, rig)).toBe('Second');
   });
 
+  test('a response that arrives an hour late does not shift the corrected time', async () => {
+    const { phoneA } = await openAccountWithRig(1);
+    phoneA.proxy.handleNextRequest('/sync/pull', async (request, forward) => {
+      const response = await forward();
+      phoneA.adapters.clock.advanceTime(60 * millisecondsInMinute);
+      return response;
+    });
+    await phoneA.sync.syncNow();
+
+    expect((await addRig(phoneA)).updatedAt).toBe(phoneA.adapters.clock.now());
+  });
+
   test('after a sync, a phone whose clock is a day behind writes with the server time', async () => {
     const { phoneA } = await openAccountWithRig(1);
     phoneA.adapters.clock.advanceTime(-millisecondsInDay);

@@ -2,6 +2,7 @@ import { hasStatus } from '../../api/ApiError';
 import { selectSyncMetadata, upsertSyncMetadata } from '../../database/syncMetadataQueries';
 import { ignoreError } from '../../domain/taskQueue';
 import { restartSync } from './accountBinding';
+import { sendTimedRequest, storeClockOffset } from './clockOffset';
 import { storeServerRecords } from './serverRecords';
 import { beginFullPull } from './unseenRecords';
 
@@ -15,21 +16,20 @@ class EpochChangedError extends Error {
 }
 
 function requestPage({ adapters, api, signal }, cursor) {
-  const request = api.records
-    .pullPage(cursor, signal)
-    .then((page) => ({ ...page, clockOffsetMs: page.serverTime - adapters.clock.now() }));
+  const request = sendTimedRequest(adapters.clock, () => api.records.pullPage(cursor, signal));
   // A prefetch can fail before it is awaited, or never be awaited.
   request.catch(ignoreError);
   return request;
 }
 
-function storePage(context, { records, cursor, epoch, clockOffsetMs }) {
+function storePage(context, { records, cursor, epoch, offsetRange }) {
   return context.notebook.transact(async (transaction) => {
     const storedEpoch = await selectSyncMetadata(transaction, 'epoch');
     if (storedEpoch !== null && storedEpoch !== epoch) {
       throw new EpochChangedError(`Page has epoch ${epoch}, notebook has epoch ${storedEpoch}`);
     }
-    await upsertSyncMetadata(transaction, { cursor, epoch, clockOffsetMs });
+    await upsertSyncMetadata(transaction, { cursor, epoch });
+    await storeClockOffset(transaction, offsetRange);
     return storeServerRecords(context, transaction, records);
   });
 }

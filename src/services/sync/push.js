@@ -1,6 +1,7 @@
 import { countQueuedRecords, PUSH_GROUPS, selectQueuedBatch } from '../../database/pendingRecordQueries';
 import { queuePhotosWithLocalFile } from '../../database/photoSyncQueries';
 import { selectSyncMetadata } from '../../database/syncMetadataQueries';
+import { sendTimedRequest } from './clockOffset';
 import { storePushResults } from './pushResults';
 
 const MAX_BATCH_RECORD_COUNT = 500;
@@ -54,7 +55,7 @@ async function pushGroup(context, group, pushBatch) {
  * @returns {Promise<{ hasWinner: boolean }>} hasWinner is true if the server held a later version of any record
  */
 export async function pushChanges(context) {
-  const { notebook, photos, api, signal, reportProgress } = context;
+  const { adapters, notebook, photos, api, signal, reportProgress } = context;
   const storedHashes = await photos.listFileHashes();
   await notebook.transact((transaction) => queuePhotosWithLocalFile(transaction, storedHashes));
 
@@ -65,7 +66,7 @@ export async function pushChanges(context) {
   let hasWinner = false;
 
   async function pushBatch(type, records) {
-    const response = await api.records.pushBatch({ epoch, records }, signal);
+    const response = await sendTimedRequest(adapters.clock, () => api.records.pushBatch({ epoch, records }, signal));
     const outcome = await storePushResults(context, type, records, response);
     hasWinner ||= outcome.hasWinner;
     completedCount = Math.min(completedCount + records.length, totalCount);

@@ -1,6 +1,6 @@
 import { acknowledgeVersions, rejectRecord, restampRecord } from '../../database/pendingRecordQueries';
 import { updatePhotoSyncState } from '../../database/photoSyncQueries';
-import { upsertSyncMetadata } from '../../database/syncMetadataQueries';
+import { storeClockOffset } from './clockOffset';
 import { describeRejection } from './messages';
 import { storeServerRecords } from './serverRecords';
 
@@ -31,13 +31,12 @@ async function storeRejections({ adapters }, transaction, records, { results, se
  * @returns {Promise<{ hasRestamp: boolean, hasWinner: boolean }>}
  */
 export async function storePushResults(context, type, records, response) {
-  const { results, serverTime } = response;
-  const clockOffsetMs = serverTime - context.adapters.clock.now();
+  const { results, offsetRange } = response;
   const handledRecords = records.filter((_, index) => results[index].status !== 'rejected');
   const winners = results.filter(({ status }) => status === 'superseded').map(({ winner }) => winner);
 
   const hasRestamp = await context.notebook.transact(async (transaction) => {
-    await upsertSyncMetadata(transaction, { clockOffsetMs });
+    await storeClockOffset(transaction, offsetRange);
     await acknowledgeVersions(transaction, type, handledRecords);
     await storeServerRecords(context, transaction, winners);
     if (type === 'photo') await storeFileStates(transaction, records, results);
