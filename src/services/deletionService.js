@@ -1,10 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { deleteAllRows, deleteExpiredTombstones, selectLatestChildDeletedAt } from '../database/deletionQueries';
 import { selectChildEntities, selectEntities, selectLiveEntity } from '../database/recordQueries';
 import { selectSyncMetadata } from '../database/syncMetadataQueries';
 import { UserFacingError } from '../domain/errors';
-import { TOMBSTONE_RETENTION_DAYS } from '../domain/limits';
-import { calculateNextUpdatedAt, CHILD_RECORD_TYPES } from '../domain/records';
+import { calculateNextUpdatedAt, calculateTombstoneCutoff, CHILD_RECORD_TYPES } from '../domain/records';
 import { getOutputDirectory } from './outputDirectory';
 
 async function selectRestorableEntity(connection, type, id) {
@@ -73,7 +71,7 @@ export function createDeletionService({ adapters, notebook, photos }) {
     async purgeExpiredTombstones() {
       await notebook.transact(async (transaction) =>
         deleteExpiredTombstones(transaction, {
-          cutoffTime: (await notebook.getCorrectedNow(transaction)) - TOMBSTONE_RETENTION_DAYS * millisecondsInDay,
+          cutoffTime: calculateTombstoneCutoff(await notebook.getCorrectedNow(transaction)),
           keepsPending: (await selectSyncMetadata(transaction, 'accountId')) !== null,
         }),
       );
