@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { convertToMetres } from '../src/domain/depth';
 import { CLARITY_LABELS, WIND_LABELS } from '../src/domain/labels';
 import { createEmptyComponent, createEmptyRig } from '../src/domain/rigs';
 import sampleRigs from './sampleRigs.json';
@@ -13,7 +14,7 @@ const BATCH_SIZE = 2000;
 const createConditions = (random) => ({
   clarity: random.pickItem(Object.keys(CLARITY_LABELS)),
   wind: random.pickItem(Object.keys(WIND_LABELS)),
-  depthM: random.getInteger(2, 16) / 2,
+  depthM: convertToMetres(random.getInteger(3, 26), 'ft'),
   timeOfDay: random.pickItem(Object.keys(START_HOURS)),
 });
 

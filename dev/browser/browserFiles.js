@@ -43,6 +43,7 @@ async function removeEntry(uri) {
   await (await openParent(uri, false)).removeEntry(splitUri(uri).name, { recursive: true });
 }
 
+/** See src/platform/files.js for each method. */
 export const browserFiles = {
   getDocumentDirectory: () => `${ROOT_URI}documents/`,
   getCacheDirectory: () => `${ROOT_URI}cache/`,

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openApp, openScreen } from '../support/app';
-import { getButton, saveAndGetRig } from '../support/rigEditor';
+import { saveAndGetRig } from '../support/rigEditor';
+import { getButton } from '../support/locators';
 
 async function openLineOrder(page) {
   const { rigs } = await openApp(page, { isPremium: true, sample: { rigCount: 8, sessionCount: 0 } });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createPhotoFile, openApp, waitForApp } from '../support/app';
-import { choosePhotoFiles, getButton, getField } from '../support/rigEditor';
+import { choosePhotoFiles } from '../support/rigEditor';
+import { getButton, getField } from '../support/locators';
 
 test('a rig with a photo and its session are there after a reload', async ({ page }) => {
   await openApp(page);

@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openApp } from '../support/app';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { getButton } from '../support/locators';
 
 async function logSession(page, rig, { clarityLabel, catches }) {
   await getButton(page, /^(Log a session|Add session)$/).click();
@@ -33,6 +32,6 @@ test('logged sessions become a statement that opens the sessions behind it', asy
   await expect(page.getByRole('heading', { name: 'Water: Stained' })).toBeVisible();
   await expect(getButton(page, /\d catch(es)?, /)).toHaveCount(3);
 
-  await getButton(page, 'Stained, 3 catches').click();
+  await getButton(page, /Stained, 3 catches/).click();
   await expect(getButton(page, 'Edit session')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createPhotoFile, openApp, openScreen } from '../support/app';
-import { choosePhotoFiles, getField, saveAndGetRig } from '../support/rigEditor';
+import { choosePhotoFiles, saveAndGetRig } from '../support/rigEditor';
+import { getField } from '../support/locators';
 
 const EXIF_SEGMENT = Buffer.from(
   [

@@ -1,6 +1,7 @@
 import { expect as baseExpect, test } from '@playwright/test';
 import { GO_SERVER_START_TIMEOUT_MS, startGoServer } from '../../test/support/goServer';
 import { createPhotoFile, openApp } from '../support/app';
+import { pressButton } from '../support/locators';
 
 const EMAIL = 'angler@example.com';
 const PHOTO_WIDTH = 1200;
@@ -16,8 +17,6 @@ test.beforeAll(async () => {
 });
 
 test.afterAll(() => server.stop());
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Launches the app on Premium, signs in from Settings, and returns to the Rigs tab. */
 async function signIn(page) {

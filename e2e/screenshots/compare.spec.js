@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { addPhotos, breakServiceMethod, openApp, openScreen } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { getButton } from '../support/locators';
 
 /** Gives a rig the longest name, notes and first component. */
 function saveLongestText(page, rigId) {

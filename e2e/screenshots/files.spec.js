@@ -1,14 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { addPhotos, breakServiceMethod, openApp, openScreen } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { chooseBackupFile, downloadFiles } from '../support/sharedFiles';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function captureWithText(page, name, text, options) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
+import { pressButton } from '../support/locators';
 
 test('Export', async ({ page }) => {
   await openApp(page);

@@ -2,9 +2,9 @@ import { expect, test } from '@playwright/test';
 import { MAX_LENGTHS } from '../../src/domain/limits';
 import { addPhotos, breakServiceMethod, createPhotoFile, openApp, openScreen } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { choosePhotoFiles, getButton, getField } from '../support/rigEditor';
+import { choosePhotoFiles } from '../support/rigEditor';
+import { getButton, getField, getHeading } from '../support/locators';
 
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const createLongText = (length) => 'Weedless wide-gap presentation '.repeat(80).slice(0, length);
 
 test('new rig on the free plan', async ({ page }) => {

@@ -1,9 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { addPhotos, breakServiceMethod, openApp, openScreen } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { getHeading, pressButton } from '../support/locators';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const createLongText = (length) => 'Weedless wobbling Wasserkugelmontage '.repeat(60).slice(0, length).trim();
 
 function updateRig(page, rigId, fields) {
@@ -25,7 +24,7 @@ test('Rigs on the free plan', async ({ page }) => {
   const { rigs } = await page.evaluate(() => globalThis.retieDev.loadSampleNotebook({ rigCount: 3, sessionCount: 7 }));
   await expect(page.getByRole('button', { name: rigs[2].name })).toBeVisible();
   await captureScreen(page, 'rigs-free-limit', { scrollTo: page.getByText('3 of 3 free rigs used.') });
-  await pressButton(page, 'Filters');
+  await pressButton(page, /Filters/);
   await captureScreen(page, 'rigs-filters-locked');
   await pressButton(page, 'Close');
 
@@ -59,7 +58,7 @@ test('Rigs with search and filters', async ({ page }) => {
   await pressButton(page, /^Sort/);
   await captureScreen(page, 'rigs-sort-menu');
   await pressButton(page, /^Catch rate/);
-  await pressButton(page, 'Filters');
+  await pressButton(page, /Filters/);
   await page.getByRole('radio', { name: 'Stained' }).click();
   await page.getByRole('radio', { name: 'Dusk' }).click();
   await captureScreen(page, 'rigs-filters', { scrollTo: page.getByText('Species', { exact: true }) });
@@ -82,7 +81,7 @@ test('Rig Detail with photos and variants', async ({ page }) => {
   await captureScreen(page, 'rig-detail-sessions', { scrollTo: getHeading(page, 'Conditions') });
 
   await pressButton(page, 'More actions');
-  await pressButton(page, 'Duplicate as variant');
+  await pressButton(page, /Duplicate as variant/);
   await page.getByLabel('Variant name').fill(rigs[8].variantName);
   await pressButton(page, 'Create variant');
   await expect(page.getByText('This rig already has a variant with that name.')).toBeVisible();
@@ -93,7 +92,7 @@ test('Rig Detail with photos and variants', async ({ page }) => {
   await pressButton(page, new RegExp(`^${rigs[8].variantName},`));
   await expect(getHeading(page, 'Original rig')).toBeVisible();
   await captureScreen(page, 'rig-detail-photos');
-  await pressButton(page, 'Open photo 1 of 3');
+  await pressButton(page, /Open photo 1 of 3/);
   await captureScreen(page, 'photo-viewer');
   await pressButton(page, 'Close');
   await captureScreen(page, 'rig-detail-variant', { scrollTo: page.getByRole('listitem').last() });
@@ -119,7 +118,7 @@ test('Rigs with the longest text', async ({ page }) => {
   await openScreen(page, 'RigDetail', { rigId });
   await expect(page.getByRole('button', { name: 'Open photo 1 of 1' }).getByRole('img')).toBeVisible();
   await captureScreen(page, 'rig-detail-long-text');
-  await pressButton(page, 'Open photo 1 of 1');
+  await pressButton(page, /Open photo 1 of 1/);
   await captureScreen(page, 'photo-viewer-long-text');
 });
 

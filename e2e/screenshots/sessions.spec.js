@@ -1,13 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { breakServiceMethod, openApp, openScreen } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getField, getHeading } from '../support/locators';
 
 const LONG_NAME = 'Extra-long fluorocarbon drop shot for the north shore points';
 const LONG_NOTES = 'Slow retrieve along the weed edge, with a long pause after each hop. '.repeat(22);
 
-const getButton = (page, name) => page.getByRole('button', { name });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const openSessionsTab = (page) => page.getByRole('tab', { name: 'Sessions' }).click();
 
 test('session log', async ({ page }) => {
@@ -46,9 +44,9 @@ test('session drafts at the free limit', async ({ page }) => {
   await captureScreen(page, 'session-log-leave');
   await getButton(page, 'Keep as draft').click();
   await openSessionsTab(page);
-  await expect(getButton(page, 'Continue session')).toBeVisible();
+  await expect(getButton(page, /Continue session/)).toBeVisible();
   await captureScreen(page, 'sessions-draft');
-  await getButton(page, 'Continue session').click();
+  await getButton(page, /Continue session/).click();
   await expect(page.getByText('The free plan holds 10 sessions.')).toBeVisible();
   await captureScreen(page, 'session-log-resumed-at-limit');
 });
@@ -90,7 +88,7 @@ test('sessions with the longest text, without results and in error', async ({ pa
   await expect(page.getByText(longSession.notes)).toBeVisible();
   await captureScreen(page, 'session-detail-longest');
   await getButton(page, 'Back').click();
-  await getButton(page, 'Filter by rig').click();
+  await getButton(page, /Filter by rig/).click();
   await page.getByRole('dialog').getByRole('button', { name: LONG_NAME }).click();
   await captureScreen(page, 'sessions-filtered-longest');
 

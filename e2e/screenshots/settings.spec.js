@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { breakServiceMethod, openApp, openScreen } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { pressButton } from '../support/locators';
 
 const scriptAdapter = (page, adapterName, methodName, value) =>
   page.evaluate((call) => globalThis.retieDev.services.adapters[call.adapterName][call.methodName](call.value), {
@@ -10,11 +9,6 @@ const scriptAdapter = (page, adapterName, methodName, value) =>
     methodName,
     value,
   });
-
-async function captureWithText(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('rules notice and Settings', async ({ page }) => {
   await openApp(page, { isFirstLaunch: true, sample: { rigCount: 2, sessionCount: 10 } });

@@ -3,6 +3,7 @@ import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { serveFakeApi } from '../../dev/fakeApi/serveFakeApi';
 import { openApp, openScreen } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/locators';
 
 const EMAIL = 'angler@example.com';
 const LONG_EMAIL = 'the.longest.address.of.the.whole.angling.club@members.northern-pike-society.example.com';
@@ -19,7 +20,6 @@ test.beforeEach(async () => {
 test.afterEach(() => server.stop());
 
 const openSyncApp = (page, options) => openApp(page, { apiUrl: `http://127.0.0.1:${server.port}`, ...options });
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const setSyncState = (page, state) =>
   page.evaluate((changes) => globalThis.retieDev.services.stores.sync.setState(changes), state);

@@ -52,3 +52,9 @@ export async function captureScreen(page, name, { scrollTo } = {}) {
   }
   await expect(page.getByText('Retie ran into a problem'), `${name} shows the crash screen`).toHaveCount(0);
 }
+
+/** Waits until text is visible, then captures the screen. */
+export async function captureWithText(page, name, text, options) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name, options);
+}

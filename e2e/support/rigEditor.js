@@ -1,10 +1,5 @@
 import { expect } from '@playwright/test';
-
-/** Returns the button with exactly this name. */
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-/** Returns the text field with exactly this label. */
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { getButton } from './locators';
 
 /** Adds files through the editor's Library button. Each file is a result of createPhotoFile. */
 export async function choosePhotoFiles(page, files) {

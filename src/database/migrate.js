@@ -2,7 +2,7 @@ import { NewerNotebookError } from '../domain/errors';
 import { NOTEBOOK_SCHEMA_SQL } from './migrations/001-notebook';
 
 /** MIGRATIONS[n] takes the schema from version n to version n + 1. A released migration never changes. */
-export const MIGRATIONS = [(transaction) => transaction.execute(NOTEBOOK_SCHEMA_SQL)];
+const MIGRATIONS = [(transaction) => transaction.execute(NOTEBOOK_SCHEMA_SQL)];
 
 /** Applies each missing migration in its own transaction. Throws NewerNotebookError, and writes nothing, for a newer schema. */
 export async function migrateDatabase(database, migrations = MIGRATIONS) {

@@ -44,7 +44,7 @@ export function buildPurchase(fields) {
 }
 
 /** Returns a rejection of the native module. */
-export const createNativeError = (code) => Object.assign(new Error(`Native store error: code=${code}`), { code });
+const createNativeError = (code) => Object.assign(new Error(`Native store error: code=${code}`), { code });
 
 /** The state of the mock store. Tests change it and emit events on it. */
 export const mockStore = new EventEmitter();

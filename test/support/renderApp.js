@@ -41,8 +41,10 @@ export async function pressByRole(role, name) {
   await act(async () => void fireEvent.press(element));
 }
 
+/** Waits for the button with this name, and presses it. */
 export const pressButton = (name) => pressByRole('button', name);
 
+/** Opens a bottom tab, whose role differs by platform. */
 export const openTab = (name) => pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 /** Waits for the text field with this label, and replaces its text. */

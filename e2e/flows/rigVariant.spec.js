@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { openApp } from '../support/app';
+import { pressButton } from '../support/locators';
 
 test('an angler duplicates a rig as a variant and finds it under its parent', async ({ page }) => {
   const { rigs } = await openApp(page, { isPremium: true, sample: { rigCount: 1, sessionCount: 3 } });
-  const pressButton = (name) => page.getByRole('button', { name }).click();
 
   await pressButton(rigs[0].name);
   await pressButton('More actions');
