@@ -27,7 +27,7 @@ test('logged sessions become a statement that opens the sessions behind it', asy
   await expect(page.getByText('They do not predict conditions or guarantee catches.')).toBeVisible();
   await getButton(
     page,
-    'With stained water, your Pike sessions averaged 2.3 catches (3 sessions) vs 1.0 otherwise.',
+    /With stained water, your Pike sessions averaged 2\.3 catches \(3 sessions\) vs 1\.0 otherwise\./,
   ).click();
   await expect(page.getByRole('heading', { name: 'Water: Stained' })).toBeVisible();
   await expect(getButton(page, /\d catch(es)?, /)).toHaveCount(3);
