@@ -3,7 +3,7 @@ const LAUNCH_TIMEOUT_MS = 200000;
 /** Waits until the app has opened its notebook, after a page load or a reload. */
 export async function waitForApp(page) {
   await page.waitForFunction(() => globalThis.retieDev?.navigation.isReady(), null, { timeout: LAUNCH_TIMEOUT_MS });
-  await page.addStyleTag({ content: '[data-testid="dev-menu"], .__expo_fast_refresh { display: none; }' });
+  await page.addStyleTag({ content: '[data-testid="dev-menu"], .__expo_fast_refresh { display: none !important; }' });
 }
 
 /**
