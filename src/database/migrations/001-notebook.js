@@ -74,7 +74,7 @@ CREATE TABLE sessions (
 );
 ${createRecordIndexes('sessions')}
 CREATE INDEX sessionsByRig ON sessions (rigId, deletedAt, localTime);
-CREATE INDEX sessionsByTime ON sessions (localTime) WHERE deletedAt IS NULL;
+CREATE INDEX sessionsByTime ON sessions (localTime, rigId, catches) WHERE deletedAt IS NULL;
 
 CREATE TABLE photos (
   ${RECORD_COLUMNS},

@@ -38,7 +38,7 @@ export function RigsScreen({ navigation }) {
   return (
     <Screen title="Rigs" actions={<RigSortButton />}>
       <RigList options={options} filterState={filterState} />
-      <FloatingButton label="Add rig" onPress={openNewRig} />
+      {filterState.matchCount !== 0 && <FloatingButton label="Add rig" onPress={openNewRig} />}
     </Screen>
   );
 }
