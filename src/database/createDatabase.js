@@ -39,7 +39,10 @@ export function createDatabase(connection) {
   };
 }
 
-/** Lets the page cache grow to 32 MB, which holds a notebook of 20,000 sessions. SQLite's default is 2 MB. */
-export function enlargePageCache(connection) {
-  return connection.execute('PRAGMA cache_size = -32000');
+/**
+ * Tunes a connection for batch writes and large notebooks: a 32 MB page cache, a checkpoint after 32 MB of log instead
+ * of after nearly every sync page, and statement journals in memory.
+ */
+export function configureConnection(connection) {
+  return connection.execute('PRAGMA cache_size = -32000; PRAGMA wal_autocheckpoint = 8000; PRAGMA temp_store = MEMORY');
 }

@@ -1,4 +1,4 @@
-import { createDatabase, enlargePageCache } from '../database/createDatabase';
+import { configureConnection, createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrate';
 import { mergeRecords, selectEntities } from '../database/recordQueries';
 import { selectUsage } from '../database/rigQueries';
@@ -11,7 +11,7 @@ import { selectIsPremium } from '../domain/entitlement';
 export async function openNotebook(adapters, stores) {
   const database = createDatabase(await adapters.openDatabase());
   try {
-    await database.read(enlargePageCache);
+    await database.read(configureConnection);
     await migrateDatabase(database);
   } catch (error) {
     await database.close();
