@@ -10,6 +10,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -27,7 +28,8 @@ func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	if err := runServer(ctx, env.ToMap(os.Environ()), os.Stdout); err != nil {
-		fmt.Fprintln(os.Stderr, "dev server failed:", err)
+		// The PostgreSQL driver reports each connection attempt on a line of its own.
+		fmt.Fprintln(os.Stderr, "dev server failed:", strings.Join(strings.Fields(err.Error()), " "))
 		os.Exit(1)
 	}
 }

@@ -201,6 +201,14 @@ describe('variants', () => {
   });
 });
 
+test('Compare opens a variant beside its parent', async () => {
+  await renderRigDetail(addChartreuseVariant, { isPremium: true });
+
+  await chooseAction('Compare with…');
+
+  expect(await screen.findByLabelText('Lure color, changed: Pearl white to Chartreuse')).toBeOnTheScreen();
+});
+
 describe('photo viewer', () => {
   const addRigWithPhotos = (services) => addRig(services, { photoCount: 3 });
 

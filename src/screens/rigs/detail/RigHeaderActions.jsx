@@ -24,6 +24,9 @@ export function RigHeaderActions({ details }) {
   const confirmAndDeleteRig = useRigDeletion();
   const [isNamingVariant, setIsNamingVariant] = useState(false);
   const rigId = details.rig.id;
+  const compareParameters = details.parent
+    ? { leftRigId: details.parent.rig.id, rightRigId: rigId }
+    : { leftRigId: rigId };
 
   const menuActions = [
     {
@@ -36,7 +39,7 @@ export function RigHeaderActions({ details }) {
       label: 'Compare with…',
       icon: 'git-compare-outline',
       feature: UPGRADE_REASONS.compare,
-      run: () => navigation.navigate('Compare', { leftRigId: rigId }),
+      run: () => navigation.navigate('Compare', compareParameters),
     },
     { label: 'Share as PDF', icon: 'share-outline', feature: UPGRADE_REASONS.export, run: () => shareRigPdf(rigId) },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, run: () => confirmAndDeleteRig(details) },
