@@ -1,16 +1,11 @@
 import { Linking, Platform } from 'react-native';
 import { createStoreBilling, PREMIUM_PRODUCT_ID } from '../../src/platform/storeBilling';
-import { buildPurchase, mockStore, resetMockStore } from '../support/mockIapModule';
+import { buildPurchase, mockIapModule, mockStore, resetMockStore } from '../support/mockIapModule';
 
-jest.mock('expo-modules-core', () => {
-  const actualModule = jest.requireActual('expo-modules-core');
-  return {
-    ...actualModule,
-    requireNativeModule: (name) =>
-      name === 'ExpoIap' ? require('../support/mockIapModule').mockIapModule : actualModule.requireNativeModule(name),
-  };
-});
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
+
+// requireNativeModule looks native modules up in this registry.
+globalThis.expo.modules.ExpoIap = mockIapModule;
 
 const billing = createStoreBilling();
 
