@@ -39,6 +39,8 @@ async function findSeriousViolations(page) {
  * @param {{ scrollTo?: import('@playwright/test').Locator }} [options] an element to bring into view at each size
  */
 export async function captureScreen(page, name, { scrollTo } = {}) {
+  if (!name.endsWith('loading'))
+    await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {

@@ -1,7 +1,7 @@
 import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
 import { FormChoiceField } from '../../components/FormChoiceField';
 import { FormTextField } from '../../components/FormTextField';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { STYLE_LABELS } from '../../domain/labels';
 import { MAX_LENGTHS } from '../../domain/limits';
 import { SuggestionTextField } from './SuggestionTextField';
@@ -36,7 +36,7 @@ export function BasicsCard({ form }) {
         maxLength={MAX_LENGTHS.species}
       />
       <FormChoiceField
-        as={SegmentedControl}
+        as={ChipGroup}
         control={control}
         name="style"
         label="Style"
