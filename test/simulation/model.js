@@ -30,10 +30,13 @@ export function createModel() {
     return replacement.index >= write.index || idsWithClockError.has(write.id);
   }
 
-  /** A deleted rig returns only for a session or photo that the deleting device did not know. */
+  /**
+   * A deleted rig returns only for a session or photo that the deleting device did not know, or that has itself returned
+   * because its tombstone expired.
+   */
   function canBeRestored(deletion) {
-    const isUnknownChild = (write) => write.content.rigId === deletion.id && !deletion.knownWrites.has(write);
-    return writes.some((write) => write.isLive && isUnknownChild(write));
+    const childWrites = writes.filter((write) => write.content.rigId === deletion.id);
+    return childWrites.some((write) => (write.isLive ? !deletion.knownWrites.has(write) : write.isPurged));
   }
 
   function explainsRecord(write, record) {
